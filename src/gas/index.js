@@ -1,0 +1,6 @@
+export * from './analytes';
+export * from './fio2';
+export * from './hardLimits';
+export * from './numbers';
+export * from './rounding';
+export * from './units';
