@@ -1,4 +1,5 @@
 export * from './analytes';
+export * from './caseTime';
 export * from './fio2';
 export * from './hardLimits';
 export * from './numbers';

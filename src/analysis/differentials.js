@@ -1,0 +1,69 @@
+import { CAUSE_TABLES, MIXED_PATTERNS } from './causeTables';
+import { hasFinding, hasFirmFinding } from './findings';
+import { hasAcidoticLactate } from './lactate';
+import { LIMITS } from './limits';
+import {
+  METABOLIC_ACIDOSIS,
+  METABOLIC_ALKALOSIS,
+  RESPIRATORY_ACIDOSIS,
+  RESPIRATORY_ALKALOSIS,
+} from './processes';
+import { classifyLevel } from './values';
+
+const TABLE_IDS_BY_PROCESS = {
+  [METABOLIC_ALKALOSIS]: ['alkalosisLowUrineChloride', 'alkalosisHighUrineChloride'],
+  [RESPIRATORY_ACIDOSIS]: ['respiratoryAcidosis'],
+  [RESPIRATORY_ALKALOSIS]: ['respiratoryAlkalosis'],
+};
+
+function moveToFront(items, predicate) {
+  return [...items.filter(predicate), ...items.filter((item) => !predicate(item))];
+}
+
+function listAcidosisTableIds(acidosisKind, gapStep) {
+  if (acidosisKind === 'highGap' || acidosisKind === 'normalGap') return [acidosisKind];
+  const isFromLactateAlone =
+    acidosisKind === 'unclassified' && gapStep.level !== null && !gapStep.hasEarlierAcidosis;
+  return isFromLactateAlone ? ['highGap'] : ['highGap', 'normalGap'];
+}
+
+function listMixedTables(findings) {
+  return MIXED_PATTERNS.flatMap(({ tableId, processes, minFirmCount }) => {
+    const firmCount = processes.filter((process) => hasFirmFinding(findings, process)).length;
+    const fits = firmCount >= minFirmCount && processes.every((process) => hasFinding(findings, process));
+    return fits ? [{ id: tableId, possible: firmCount < processes.length }] : [];
+  });
+}
+
+function attachEvidence({ id, sourceIds, evidence: supportingLevels = {} }, values) {
+  const evidence = Object.entries(supportingLevels)
+    .filter(([analyte]) => values[analyte] !== null)
+    .map(([analyte, supportingLevel]) => {
+      // Albumin has no cited reference range, so it is shown without a level.
+      const level = LIMITS[analyte] ? classifyLevel(values[analyte], LIMITS[analyte]) : null;
+      return { analyte, level, isSupporting: level === supportingLevel };
+    });
+  return { id, sourceIds, evidence };
+}
+
+function rankCauses(tableId, values) {
+  const causes = CAUSE_TABLES[tableId].map((cause) => attachEvidence(cause, values));
+  return moveToFront(causes, (cause) => cause.evidence.some((item) => item.isSupporting));
+}
+
+/** Step 5. Returns the tables `{ id, possible, causes }` that the findings call for, in display order. */
+export function listDifferentials(values, { findings, acidosisKind, gapStep }) {
+  const findingTables = findings.flatMap(({ process, possible }) => {
+    const tableIds =
+      process === METABOLIC_ACIDOSIS
+        ? listAcidosisTableIds(acidosisKind, gapStep)
+        : TABLE_IDS_BY_PROCESS[process];
+    return tableIds.map((id) => ({ id, possible }));
+  });
+  const tables = [
+    ...listMixedTables(findings),
+    ...moveToFront(findingTables, (table) => table.id === 'highGap' && hasAcidoticLactate(values)),
+    ...(gapStep.level === 'low' ? [{ id: 'lowGap', possible: false }] : []),
+  ];
+  return tables.map((table) => ({ ...table, causes: rankCauses(table.id, values) }));
+}

@@ -1,0 +1,11 @@
+export { CAUSE_TABLES } from './causeTables';
+export { createExampleMeasurements, EXAMPLE_GASES } from './examples';
+export { computeExpectedRange } from './expectedResponse';
+export { hasFinding, hasFirmFinding } from './findings';
+export { interpret } from './interpret';
+export { hasAcidoticLactate } from './lactate';
+export { LIMITS } from './limits';
+export { findAbsentInputs } from './missing';
+export * from './processes';
+export { SOURCES } from './sources';
+export { classifyLevel, getWorkingValue } from './values';
