@@ -1,0 +1,2 @@
+export { formatDateTime, formatShortDate, formatTime } from './dates';
+export { getI18n, LANGUAGES } from './instances';
