@@ -1,0 +1,112 @@
+const defineQualifier = (qualifier, pattern) => ({ type: 'qualifier', qualifier, pattern });
+
+/**
+ * The words that give a label or a number its meaning, in English and the Nordic languages. Patterns follow the rules
+ * of formats.js, and the first match wins. Any other word between a label and a number blocks the number.
+ */
+export const KEYWORDS = [
+  // Phrases that contain a label or a keyword without meaning it.
+  { type: 'word', pattern: /(?:may|might|will|would|should|could|can|must|shall|to|not) be/ },
+  { type: 'word', pattern: /urine output|urinary (?:tract|retention|catheter)/ },
+  { type: 'word', pattern: /(?:at|ved|vid) ph =? 7[.,]40?(?!\d)/ },
+
+  { type: 'time', pattern: /kl\.? \d\d?(?:[.,:]?\d\d)?|(?:day|dag) \d\d?(?![.,]?\d)/ },
+  { type: 'roomAir', pattern: /(?:room|ambient|on|breathing) air|(?:on )?ra|romluft|rumsluft|på luft/ },
+  { type: 'oxygen', pattern: /o2(?! -? (?:sat|met))|oxygen(?! sat)|oksygen|venturi/ },
+  { type: 'birthDate', pattern: /dob|d\.o\.b|birth(?: date)?|born|født|fødselsdato|f\.dato/ },
+
+  // Units that no analyte is reported in: flows, other concentrations, doses and durations.
+  {
+    type: 'foreignUnit',
+    isFlow: true,
+    pattern: /l \/ min|lpm|lit(?:er|re)s?|l(?= (?:o2|nc|o[xk]|via|nas|på))/,
+  },
+  {
+    type: 'foreignUnit',
+    pattern: /(?:[mnuµμp]?(?:mol|g|eq)|mcg|i?u|ml) \/ (?:[dm]?l|kg|hr?|t|min|day|d|24 h)/,
+  },
+  {
+    type: 'foreignUnit',
+    pattern: /mmol|meq|mg|mcg|g|grams?|ml|amps?|ampoules?|tabs?|vol %|percent|prosent|x/,
+  },
+  {
+    type: 'foreignUnit',
+    pattern: /(?:hour|hr|minute|min|day|week|year|time)s?|timer|minutter|dager|døgn|år/,
+  },
+
+  {
+    type: 'referenceHeading',
+    pattern: /(?:reference|ref\.?|normal|standard|patient|critical|reportable) (?:range|interval|limit)s?/,
+  },
+  { type: 'referenceHeading', pattern: /(?:reference|normal) values?/ },
+  { type: 'referenceHeading', pattern: /(?:referanse|ref\.?|normal) (?:områder?|verdi(?:er)?|intervall)/ },
+  { type: 'reference', pattern: /normalt?|reference|referanse|ref\.?|range|n(?= [=:])|nl|nv/ },
+
+  defineQualifier('standard', /standard(?:ised|ized|isert)?|(?:stand|stdn?|p?st)\.?/),
+  defineQualifier('actual', /actual|aktuell?t?|a[ck]t\.?/),
+  defineQualifier('extracellular', /ec[ftv]|vv|extracellular(?: fluid)?|ekstracellulær/),
+  defineQualifier('blood', /b|vt|(?:whole )?blood(?! gas)|blod|fullblod|wb|bld/),
+  defineQualifier('corrected', /(?:temp(?:erature?)?\.?-? )?(?:corrected|korrigerte?|[ck]orr\.?)/),
+  defineQualifier('corrected', /at (?:patient|pt)(?:'s)? temp(?:erature)?|tc/),
+  defineQualifier('letterT', /t/),
+  defineQualifier('arterial', /arterial|arteriell?[te]?|arterieblod|art\.?|ab/),
+  defineQualifier(
+    'venous',
+    /(?:mixed |central )?venous|(?:sentral)?ven[øö]s[te]?|venos[ao]|veneblod|ven\.?|vb/,
+  ),
+  defineQualifier('capillary', /capillary|kapill[æä]r(?:t|blod)?|capilar|cap|kap|kb/),
+  defineQualifier('plasma', /serum|plasma|f?[ps](?=-)|p/),
+  defineQualifier('totalCo2', /total|totalt|content/),
+  defineQualifier('neutral', /c|e|calc(?:ulated)?\.?|beregnet|measured|målt|poct?|i-?stat|ion|units?/),
+  defineQualifier('neutral', /levels?|lvl|concentration|random|fasting|fastende/),
+
+  // Words that announce blood results.
+  { type: 'panelName', qualifier: 'arterial', pattern: /abgs?|a-gass?|arteriegass/ },
+  { type: 'panelName', qualifier: 'venous', pattern: /vbgs?|v-gass?|venegass/ },
+  { type: 'panelName', pattern: /(?:blood )?gas(?:es)?|(?:blod)?gass?(?:en|er|verdier)?|bg|syre-?base/ },
+  { type: 'panelName', pattern: /labs|laboratory|results|resultater|blodprøver|bmp|cmp|chemistry/ },
+  { type: 'panelName', pattern: /electrolytes|elektrolytter|(?:acid|alkal)os(?:is|e)/ },
+  {
+    type: 'sampleWord',
+    pattern: /(?:sample )?type|sample|specimen|source|(?:blod)?prøve(?:type|materiale)?/,
+  },
+
+  // Words that make the label directly after them another quantity.
+  { type: 'modifier', pattern: /(?:[dt]?u|sp|csv|plv?|asc?|dv|f|ag)(?= -)|delta|Δ|vit(?:amin)?\.?/ },
+  { type: 'modifier', pattern: /alveol[aæ]r|a-a d?|end-? tidal|et|transcutaneous|transkutan|ringer'?s?/ },
+  { type: 'modifier', pattern: /baseline|previous|prior|usual|tidligere|habituell|adjusted|exp\.?/ },
+  { type: 'modifier', pattern: /bed|room|seng|rom|stue|operat[oø]r|dr\.?/ },
+
+  // Tests whose names contain the labels in `containedAnalytes`.
+  { type: 'otherTest', containedAnalytes: ['pH'], pattern: /[ck]al[cs]ium(?:ion|jon)?|[cin]?ca(?:2\+)?/ },
+  {
+    type: 'otherTest',
+    containedAnalytes: ['Na', 'K', 'Cl', 'HCO3'],
+    pattern: /an(?:[ij]on)? gapc?|a gap|ag/,
+  },
+
+  // Words that open a passage without blood results.
+  { type: 'specimen', pattern: /urin[a-zø]{0,9}|ua|csf|cerebrospinal|spinal(?:væske)?|pleura(?:l|væske)?/ },
+  { type: 'specimen', pattern: /ascitic|(?:peritoneal|synovial|drain) fluid|gastric|stool|dialysate?/ },
+  { type: 'target', pattern: /aim(?:s|ing)?|target(?:s|ing)?|goals?|keep|maintain|if|until|plan|titrate/ },
+  { type: 'target', pattern: /(?:behandlings)?mål|tilstreb(?:e|es)?|sikt(?:e|er)?|hvis|dersom|inntil/ },
+  { type: 'target', pattern: /expected|predicted|forventet|winter'?s?/ },
+  { type: 'dose', pattern: /given?|gave|received|administered|started|infus(?:ed?|ion|jon)|bolus|replaced?/ },
+  { type: 'dose', pattern: /medications?|gitt|gis?|fikk|fått|startet|tilsatt/ },
+
+  // Words that may stand between a label and its number.
+  {
+    type: 'connector',
+    pattern: /(?:rose|risen|fell|fallen|dropped|increased|decreased|improved|worsened|up|down) to/,
+  },
+  { type: 'connector', pattern: /(?:low|high|elevated|raised|normal|stable) (?:at|to)/ },
+  { type: 'connector', pattern: /(?:steg|steget|falt|sank|økte|økt) til/ },
+  { type: 'connector', pattern: /of|is|was|now|still|på|er|var|nå|(?:your )?value|result(?:at)?|verdi|svar/ },
+  { type: 'connector', pattern: /view trends|pluss?/ },
+  { type: 'listConnector', pattern: /were|are|respectively|henholdsvis|hhv\.?/ },
+  { type: 'conjunction', pattern: /and|og|och/ },
+  { type: 'minus', pattern: /minus|neg(?:ative?)?(?= \d)/ },
+  { type: 'comparison', pattern: /below|above|under|over|(?:less|greater|more) than/ },
+  { type: 'flag', pattern: /hh?|ll?|n|high|low|høy|lav|crit(?:ical)?|abnormal|panic|final/ },
+  { type: 'placeholder', pattern: /incalculable|komm|pending|n\/a|cnc|mangler|ikke utført/ },
+];

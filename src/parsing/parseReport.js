@@ -1,0 +1,53 @@
+import { readAnnotations } from './annotations';
+import { listResults } from './columnTables';
+import { groupIntoGases } from './grouping';
+import { hasDanishNotation } from './labels';
+import { compileLexicon } from './lexicon';
+import { MAX_REPORT_LENGTH, normaliseText } from './normaliseText';
+import { createResultFilter } from './passages';
+import { evaluateResults } from './readings';
+import { readLabelledRows } from './rows';
+import { readRowTables } from './rowTables';
+import { buildGas, summariseReadings } from './selection';
+import { createShorthandReader } from './slashShorthand';
+import { markCorrectedRows } from './temperatureBlocks';
+import { tokeniseText } from './tokenise';
+import { joinWrappedRows } from './wrappedRows';
+
+/** Returns the lines of normalised `text` as `{ tokens, delimiterCount, labels, rows }`. */
+function readLines(text, formatSwitches) {
+  const report = { text, isDanish: hasDanishNotation(text) };
+  const lines = joinWrappedRows(tokeniseText(text, compileLexicon(formatSwitches)));
+  const tableRowsByLine = readRowTables(lines, report);
+  const readShorthand = createShorthandReader(report);
+  const filterResults = createResultFilter();
+
+  return lines.map((line) => {
+    const { tokens, delimiterCount } = line;
+    const { rows: shorthandRows, remainingTokens } = readShorthand(line);
+    const labelledRows = readLabelledRows({ tokens: remainingTokens, delimiterCount }, report);
+    const rows =
+      tableRowsByLine.get(line) ??
+      shorthandRows.concat(labelledRows).sort((first, second) => first.token.start - second.token.start);
+    const labels = labelledRows.map((row) => row.label);
+    return { tokens, delimiterCount, labels, rows: filterResults(tokens, rows) };
+  });
+}
+
+/**
+ * Reads the blood gases in pasted or recognised `text`, in text order. Each gas is
+ * `{ values: [{ analyte, value, unit, sourceLabel }], fio2, sample, timeText, skipped: [{ analyte, reason }] }`.
+ * `unit` is null where the text states none. `formatSwitches` maps a format id to false to disable its labels.
+ * Returns [] if `text` has no value or is longer than MAX_REPORT_LENGTH.
+ */
+export function parseReport(text, { formatSwitches } = {}) {
+  if (typeof text !== 'string' || text.length > MAX_REPORT_LENGTH) return [];
+  const lines = readLines(normaliseText(text), formatSwitches);
+  markCorrectedRows(lines);
+  const annotations = readAnnotations(lines);
+  const readings = evaluateResults(listResults(lines)).concat(annotations);
+  const summary = summariseReadings(readings);
+  return groupIntoGases(readings)
+    .map((group) => buildGas(group, summary))
+    .filter((gas) => gas !== null);
+}

@@ -1,0 +1,96 @@
+import { SAMPLE_TYPES } from '../gas';
+import { createTypeTest, isCell, isLabel, isPunctuation, isRange, isReference, isTime } from './tokens';
+
+const MAX_HEADING_WORDS = 3;
+const BLOOD_QUALIFIERS = [...SAMPLE_TYPES, 'plasma'];
+const GAS_ONLY_QUANTITIES = ['pCO2', 'pO2', 'BE', 'fio2'];
+
+const isPassageKeyword = createTypeTest('specimen', 'target', 'dose', 'reference', 'referenceHeading');
+const isData = (token) => isCell(token) || isRange(token);
+
+/** Returns the keyword that makes a line the heading of a passage ("Urine", "Reference Ranges"), or undefined. */
+function findHeadingToken(words) {
+  if (words.length === 1 && words[0].type === 'referenceHeading') return words[0];
+  if (words.length > MAX_HEADING_WORDS || words.some(isData) || words.some(isLabel)) return undefined;
+  return words.find((token) => isPassageKeyword(token) && !isReference(token));
+}
+
+function opensPassage(tokens, index, nextRow) {
+  const token = tokens[index];
+  const hasColon = tokens[index + 1]?.text === ':';
+  const nextToken = tokens[index + (hasColon ? 2 : 1)];
+  const introducesRow = nextRow !== undefined && [token, nextToken].includes(nextRow.token);
+  // In "target 88-92" and "normal: 35-45", the keyword applies to that number only.
+  if (isData(nextToken)) return introducesRow;
+  if (!isReference(token)) return true;
+  return isLabel(nextToken) && (hasColon || token.type === 'referenceHeading');
+}
+
+function isEndedByToken(passage, token, previousToken) {
+  if (token.type === 'close') return passage.isInBrackets;
+  if (token.type === 'sentenceEnd') return !passage.hasHeading;
+  if (previousToken === passage.token) return false;
+  if (token.type === 'panelName') return true;
+  if (isReference(passage.token) && (isTime(token) || token.type === 'sampleWord')) return true;
+  return passage.token.type === 'specimen' && BLOOD_QUALIFIERS.includes(token.entry.qualifier);
+}
+
+function isEndedByRow(passage, row) {
+  const { quantity } = row.label;
+  switch (passage.token.type) {
+    case 'dose':
+      return quantity === 'pH' || GAS_ONLY_QUANTITIES.includes(quantity);
+    case 'specimen':
+      return passage.hasHeading && GAS_ONLY_QUANTITIES.includes(quantity);
+    default:
+      // A list of limits names each label once and has no results beside its ranges.
+      return passage.labelTexts.has(row.label.text) || (row.rangeToken !== null && row.cells.length === 1);
+  }
+}
+
+/**
+ * Returns a function that takes each line in turn and returns its rows that are blood results. It leaves out targets,
+ * doses, other specimens, lists of reference ranges, and labels inside the name of another test ("Anion gap (K+)").
+ * Such a passage ends with its sentence or, under a heading, when blood results resume.
+ */
+export function createResultFilter() {
+  let passage = null;
+
+  function isResult(row, containedAnalytes) {
+    if (containedAnalytes?.includes(row.label.quantity) && !row.isPaired) return false;
+    if (passage && isEndedByRow(passage, row)) passage = null;
+    if (!passage) return true;
+    passage.labelTexts.add(row.label.text);
+    return row.label.quantity === 'fio2' && isReference(passage.token);
+  }
+
+  return function filterResults(tokens, rows) {
+    const words = tokens.filter((token) => !isPunctuation(token));
+    const headingToken = findHeadingToken(words);
+    const isBloodHeading = words.length === 1 && words[0].entry.qualifier === 'blood';
+    if (!passage?.hasHeading || isBloodHeading) passage = null;
+    if (headingToken) {
+      passage = { token: headingToken, hasHeading: true, isInBrackets: false, labelTexts: new Set() };
+      return [];
+    }
+
+    const results = [];
+    let rowIndex = 0;
+    let isInBrackets = false;
+    let containedAnalytes = null;
+    tokens.forEach((token, index) => {
+      if (passage && isEndedByToken(passage, token, tokens[index - 1])) passage = null;
+      if (!passage && isPassageKeyword(token) && opensPassage(tokens, index, rows[rowIndex])) {
+        passage = { token, hasHeading: false, isInBrackets, labelTexts: new Set() };
+      }
+      if (token.type === 'open' || token.type === 'close') isInBrackets = token.type === 'open';
+      if (token.type === 'otherTest') containedAnalytes = token.entry.containedAnalytes;
+      if (isData(token) || (token.type === 'panelName' && !isInBrackets)) containedAnalytes = null;
+
+      for (; rows[rowIndex]?.token === token; rowIndex += 1) {
+        if (isResult(rows[rowIndex], containedAnalytes)) results.push(rows[rowIndex]);
+      }
+    });
+    return results;
+  };
+}
