@@ -10,28 +10,47 @@
 
 // A tilt is { slope, gradient }: the row at height y has the slope dy/dx = slope + gradient × y.
 // Slopes stay valid when the axes are scaled unequally, and the gradient models perspective.
-const MAX_SLOPE = 0.4;
-const SLOPE_STEP = 0.008;
+const SLOPE_SEARCH_RADIUS = 0.3;
+// Beyond this slope (27°), upright boxes no longer reveal the height of their text.
+const MAX_SLOPE = 0.5;
+const MAX_SLOPE_STEP_COUNT = 150;
+const GRADIENT_STEP_COUNT = 5;
+// Limits of perspective: the change in slope from top to bottom, and in scale from left to right.
 const MAX_SLOPE_CHANGE = 0.15;
-const SLOPE_CHANGE_STEP = 0.03;
+const MAX_SCALE_CHANGE = 0.25;
 
 // In text heights.
-const ALIGNMENT_DEVIATION = 0.2;
+const ALIGNMENT_DEVIATION = 0.3;
+const SEARCH_RESOLUTION = 0.2;
 const ROW_TOLERANCE = 0.5;
 
 // In score units, where one perfectly aligned pair of boxes scores 1.
-const COLUMN_AGREEMENT_SCORE = 1;
+const DIRECTION_WEIGHT = 4;
+const COLUMN_WEIGHT = 1.2;
 const MAX_PERSPECTIVE_PENALTY = 1;
-const AMBIGUITY_MARGIN = 0.5;
+const AMBIGUITY_MARGIN = 0.6;
 
-const COLUMN_SLOPE_TOLERANCE = 0.02;
+const COLUMN_SLOPE_DEVIATION = 0.02;
 
 const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
 const median = (numbers) => [...numbers].sort((a, b) => a - b)[Math.floor(numbers.length / 2)];
+const getExtent = (numbers) => Math.max(...numbers) - Math.min(...numbers);
 
-function createSymmetricRange(limit, step) {
-  const stepCount = Math.round(limit / step);
-  return Array.from({ length: 2 * stepCount + 1 }, (_, index) => (index - stepCount) * step);
+/** Returns evenly spaced numbers from -1 to 1, with `stepCount` on each side of 0. */
+function createUnitRange(stepCount) {
+  return Array.from({ length: 2 * stepCount + 1 }, (_, index) => index / stepCount - 1);
+}
+
+function sumDirections(boxes) {
+  return {
+    x: sum(boxes.map((box) => box.direction?.x ?? 0)),
+    y: sum(boxes.map((box) => box.direction?.y ?? 0)),
+  };
+}
+
+function getMeanSlope(boxes) {
+  const direction = sumDirections(boxes);
+  return direction.x > 0 ? direction.y / direction.x : 0;
 }
 
 /** Positions each box by its centre, relative to the middle of the text. */
@@ -58,9 +77,8 @@ function rotateQuarterTurn({ text, centreX, centreY, width, height, direction })
 
 /** Rotates the boxes of a sideways or upside-down page until its text reads from left to right. */
 function rotateUpright(boxes) {
-  const directionX = sum(boxes.map((box) => box.direction?.x ?? 0));
-  const directionY = sum(boxes.map((box) => box.direction?.y ?? 0));
-  return directionX < Math.abs(directionY) ? rotateUpright(boxes.map(rotateQuarterTurn)) : boxes;
+  const direction = sumDirections(boxes);
+  return direction.x < Math.abs(direction.y) ? rotateUpright(boxes.map(rotateQuarterTurn)) : boxes;
 }
 
 /** Returns the row slope perpendicular to the page's left-aligned columns, or undefined without columns. */
@@ -68,52 +86,66 @@ function estimateSlopeFromColumns(boxes) {
   const getLeft = (box) => box.centreX - box.width / 2;
   const sortedBoxes = [...boxes].sort((a, b) => a.centreY - b.centreY);
   const slopes = sortedBoxes.flatMap((box) => {
-    const boxBelow = sortedBoxes.find(
-      (other) =>
-        other.centreY - box.centreY > box.height / 2 && Math.abs(getLeft(other) - getLeft(box)) < box.height,
-    );
+    const boxBelow = sortedBoxes.find((other) => {
+      const distanceX = Math.abs(getLeft(other) - getLeft(box));
+      const distanceY = other.centreY - box.centreY;
+      return distanceY > box.height && distanceX < Math.min(distanceY, 2 * box.height);
+    });
     return boxBelow ? [(getLeft(box) - getLeft(boxBelow)) / (boxBelow.centreY - box.centreY)] : [];
   });
   return median(slopes);
 }
 
+/** Returns 1 for no error, falling towards 0 as `error` exceeds `deviation`. */
+const scoreError = (error, deviation) => Math.exp(-0.5 * (error / deviation) ** 2);
+
 /** A horizontal stretch flattens rows and slants columns, so any slope from 0 to `columnSlope` agrees. */
-function agreesWithColumns(slope, columnSlope = 0) {
-  return (
-    slope > Math.min(0, columnSlope) - COLUMN_SLOPE_TOLERANCE &&
-    slope < Math.max(0, columnSlope) + COLUMN_SLOPE_TOLERANCE
-  );
+function scoreColumnAgreement(slope, columnSlope) {
+  if (columnSlope === undefined) return 0;
+  const error = Math.max(0, Math.min(0, columnSlope) - slope, slope - Math.max(0, columnSlope));
+  return COLUMN_WEIGHT * scoreError(error, COLUMN_SLOPE_DEVIATION);
 }
 
 const getSlopeAt = (box, tilt) => tilt.slope + tilt.gradient * box.centreY;
 const getLevelledY = (box, tilt) => box.centreY - getSlopeAt(box, tilt) * box.centreX;
 
-/** Scores up to 1 for each box that `tilt` aligns with a neighbour and for each direction that it matches. */
+/** Scores each box that `tilt` aligns with a neighbour and each direction that it matches. */
 function scoreAlignment(boxes, tilt, textHeight) {
-  const scoreOffset = (offset) => Math.exp(-0.5 * (offset / (ALIGNMENT_DEVIATION * textHeight)) ** 2);
+  const scoreOffset = (offset) => scoreError(offset, ALIGNMENT_DEVIATION * textHeight);
   const levelledYs = new Float64Array(boxes.map((box) => getLevelledY(box, tilt))).sort();
   const neighbourScores = levelledYs.slice(1).map((y, index) => scoreOffset(y - levelledYs[index]));
   const directionScores = boxes.map((box) =>
     box.direction ? scoreOffset(box.direction.y - getSlopeAt(box, tilt) * box.direction.x) : 0,
   );
-  return sum(neighbourScores) + sum(directionScores);
+  return sum(neighbourScores) + DIRECTION_WEIGHT * sum(directionScores);
+}
+
+/** Returns a grid of tilts around the text's mean direction, fine enough to align the widest row. */
+function createCandidateTilts(boxes, textHeight) {
+  const pageWidth = getExtent(boxes.map((box) => box.centreX)) + textHeight;
+  const pageHeight = getExtent(boxes.map((box) => box.centreY)) + textHeight;
+  const meanSlope = getMeanSlope(boxes);
+  const slopeStep = (SEARCH_RESOLUTION * textHeight) / pageWidth;
+  const slopeStepCount = Math.min(MAX_SLOPE_STEP_COUNT, Math.ceil(SLOPE_SEARCH_RADIUS / slopeStep));
+  const maxGradient = Math.min(MAX_SLOPE_CHANGE / pageHeight, MAX_SCALE_CHANGE / pageWidth);
+
+  return createUnitRange(slopeStepCount).flatMap((slopeFraction) =>
+    createUnitRange(GRADIENT_STEP_COUNT).map((gradientFraction) => ({
+      slope: meanSlope + slopeFraction * SLOPE_SEARCH_RADIUS,
+      gradient: gradientFraction * maxGradient,
+      penalty: Math.abs(gradientFraction) * MAX_PERSPECTIVE_PENALTY,
+    })),
+  );
 }
 
 /** Returns the tilt that fits best, followed by every tilt that fits almost as well. */
 function findPlausibleTilts(boxes) {
   const textHeight = median(boxes.map((box) => box.height));
-  const centreYs = boxes.map((box) => box.centreY);
-  const pageHeight = Math.max(...centreYs) - Math.min(...centreYs) + textHeight;
   const columnSlope = estimateSlopeFromColumns(boxes);
-
-  const tilts = createSymmetricRange(MAX_SLOPE, SLOPE_STEP).flatMap((slope) =>
-    createSymmetricRange(MAX_SLOPE_CHANGE, SLOPE_CHANGE_STEP).map((slopeChange) => {
-      const tilt = { slope, gradient: slopeChange / pageHeight };
-      const columnScore = agreesWithColumns(slope, columnSlope) ? COLUMN_AGREEMENT_SCORE : 0;
-      const perspectivePenalty = (MAX_PERSPECTIVE_PENALTY * Math.abs(slopeChange)) / MAX_SLOPE_CHANGE;
-      return { ...tilt, score: scoreAlignment(boxes, tilt, textHeight) + columnScore - perspectivePenalty };
-    }),
-  );
+  const tilts = createCandidateTilts(boxes, textHeight).map((tilt) => {
+    const columnScore = scoreColumnAgreement(tilt.slope, columnSlope);
+    return { ...tilt, score: scoreAlignment(boxes, tilt, textHeight) + columnScore - tilt.penalty };
+  });
   tilts.sort((a, b) => b.score - a.score);
   return tilts.filter((tilt) => tilt.score > tilts[0].score - AMBIGUITY_MARGIN);
 }
@@ -153,6 +185,8 @@ export function joinBoxesIntoRows(textBoxes) {
   if (nonEmptyBoxes.length === 0) return [];
 
   const boxes = rotateUpright(centreBoxes(nonEmptyBoxes));
+  if (Math.abs(getMeanSlope(boxes)) > MAX_SLOPE) return [];
+
   const [bestRows, ...alternatives] = findPlausibleTilts(boxes).map((tilt) => joinRowsAtTilt(boxes, tilt));
   return bestRows.filter((row) => alternatives.every((rows) => rows.includes(row)));
 }

@@ -4,13 +4,8 @@ import { fetchSameOrigin } from './fetchSameOrigin';
 // Filled by scripts/copyWebAssets.js.
 const ASSET_PATH = '/ocr/';
 
-const DETECTION_OPTIONS = {
-  channelOrder: 'bgr',
-  limitType: 'resize_long',
-  maxSideLength: 960,
-  boxScoreThreshold: 0.5,
-};
-// imageWidth is the width that a crop is padded to. The default of 320 triples the time for short cells.
+const DETECTION_OPTIONS = { channelOrder: 'bgr', limitType: 'resize_long', boxScoreThreshold: 0.5 };
+// imageWidth is the width that a crop is padded to. The default of 320 wastes time on short cells.
 const RECOGNITION_OPTIONS = { channelOrder: 'bgr', imageWidth: 96 };
 
 /** Metro cannot bundle onnxruntime-web, so its script build is loaded at run time. */

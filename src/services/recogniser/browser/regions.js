@@ -2,8 +2,6 @@
 
 // The outline of a shorter text, such as "pH" or "7", is too square to reveal its angle.
 const MIN_ELONGATED_ASPECT_RATIO = 3;
-// In text heights. The detector's outline can exclude a leading minus sign.
-const HORIZONTAL_PADDING = 0.3;
 
 const subtract = (a, b) => ({ x: a.x - b.x, y: a.y - b.y });
 const getLength = ({ x, y }) => Math.hypot(x, y);
@@ -73,8 +71,12 @@ function toBox({ centre, width, height, angle }) {
   return { x: Math.min(...xs), y: Math.min(...ys), width: getExtent(xs), height: getExtent(ys), points };
 }
 
-export function toCropBox(region) {
-  return toBox({ ...region, width: region.width + 2 * HORIZONTAL_PADDING * region.height });
+/** Returns the box to crop for `region`. `padding` is added at both ends, in region heights. */
+export function toCropBox(region, { heightScale, padding }) {
+  const height = region.height * heightScale;
+  // The library would read a tall crop, such as a single digit, as vertical text.
+  const width = Math.max(height, region.width + 2 * padding * region.height);
+  return toBox({ ...region, width, height });
 }
 
 export function toTextBox(region, text) {
