@@ -36,7 +36,9 @@ function followsSampleWord(tokens, index) {
   return tokens[index - 1]?.type === 'sampleWord' || tokens[index - 2]?.type === 'sampleWord';
 }
 
-/** Returns the FiO2 that the phrase at `index` states, null for a flow in litres, or undefined for other text. */
+/**
+ * Returns the FiO2 that the phrase at `index` states, null for a flow in litres, or undefined for other text.
+ */
 function readOxygenPhrase(tokens, index) {
   const token = tokens[index];
   if (token.type === 'roomAir')
@@ -72,7 +74,10 @@ function readSentence(tokens, rows, labelTokens, readings) {
   });
 }
 
-/** Returns the readings of time, sample type and FiO2 phrases in `lines`, and sets `timeText` on the timed rows. */
+/**
+ * Returns the readings of time, sample type and FiO2 phrases in `lines`, and sets `timeText` on the timed
+ * rows.
+ */
 export function readAnnotations(lines) {
   const readings = [];
   const labelTokens = new Set();

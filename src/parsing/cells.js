@@ -1,17 +1,27 @@
 import { isWithinHardLimits, parseNumber } from '../gas';
-import { areAdjacent, createTypeTest, isNumber, isUnit } from './tokens';
+import { areAdjacent, createTypeTest, isNumber, isRange, isUnit } from './tokens';
 
 const RANGE_LIMIT = /\d+(?:[.,]\d+)?/g;
 const NON_DIGIT = /\D/g;
 const DIGIT = /\d/g;
 // Flags and misread arrows. Any other letter on a number may be a misread digit: "1O5", "2l".
 const ATTACHED_FLAG = /^(?:HH?|LL?|hh?|[Tt]|[Hh]igh|HIGH|[Ll]ow|LOW)$/;
+// An arrow between a number and its unit can be recognised as any letter.
+const FLAG_CHARACTERS = /^[a-z*↑↓]{1,2}$/i;
 
 const canFollowDigits = createTypeTest(
   ...['unit', 'foreignUnit', 'percent', 'label', 'range', 'bound', 'placeholder'],
   ...['punctuation', 'sentenceEnd', 'open', 'close', 'minus', 'slash'],
 );
 const isText = createTypeTest('word', 'label', 'flag', 'panelName', 'qualifier', 'reference');
+
+// In "-0,5-3-3", the result and its range have run together.
+function continuesRange(tokens, index) {
+  const rangeToken = tokens[index - 2];
+  return (
+    isRange(rangeToken) && tokens[index - 1].type === 'minus' && areAdjacent(rangeToken, tokens[index - 1])
+  );
+}
 
 function hasDamagedEnd(tokens, index) {
   const nextToken = tokens[index + 1];
@@ -33,8 +43,8 @@ function isDanglingHyphen(tokens, index) {
 }
 
 /**
- * Classifies what precedes a number: 'none', 'plus', 'minus' (certainly a sign), 'hyphen' (a sign or a separator, as
- * in "BE-3" and "BE - 3") or 'unclear' (a sign or a flag, as in "BE (-) 3").
+ * Classifies what precedes a number: 'none', 'plus', 'minus' (certainly a sign), 'hyphen' (a sign or a
+ * separator, as in "BE-3" and "BE - 3") or 'unclear' (a sign or a flag, as in "BE (-) 3").
  */
 function readSign(tokens, index) {
   const signToken = tokens[index - 1];
@@ -49,15 +59,18 @@ function readSign(tokens, index) {
 function findUnitToken(tokens, index) {
   const nextToken = tokens[index + 1];
   if (isUnit(nextToken)) return nextToken;
-  const isFlagged = nextToken?.type === 'flag' || nextToken?.text === '*';
+  const isFlagged = nextToken?.type === 'flag' || FLAG_CHARACTERS.test(nextToken?.text ?? '');
   return isFlagged && isUnit(tokens[index + 2]) ? tokens[index + 2] : null;
 }
 
-/** Returns the cell at `tokens[index]` as `{ type, text, sign, unitToken, cellIndex }`. `text` has no sign. */
+/**
+ * Returns the cell at `tokens[index]` as `{ type, text, sign, unitToken, cellIndex }`. `text` has no sign.
+ */
 export function readCell(tokens, index) {
   const { type, text, cellIndex } = tokens[index];
+  const isDamaged = continuesRange(tokens, index) || hasDamagedEnd(tokens, index);
   return {
-    type: type === 'number' && hasDamagedEnd(tokens, index) ? 'malformedNumber' : type,
+    type: type === 'number' && isDamaged ? 'malformedNumber' : type,
     text,
     sign: readSign(tokens, index),
     unitToken: findUnitToken(tokens, index),

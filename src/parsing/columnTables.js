@@ -1,12 +1,13 @@
-import { parseNumber } from '../gas';
+import { GAS_UNITS, parseNumber } from '../gas';
 import { AMBIGUOUS_CELL, isPhCell } from './cells';
 import { groupBy } from './collections';
 import { resolveSample, resolveVariant } from './labels';
-import { isNumber, isTime } from './tokens';
+import { isNumber, isReference, isTime } from './tokens';
 
 export const MAX_TABLE_COLUMNS = 60;
 
-// Common arterial and venous reference intervals. Side by side, without times above them, these are not results.
+// Common arterial and venous reference intervals. Side by side, without times above them, these are
+// not results.
 const PH_REFERENCE_INTERVALS = [
   [7.35, 7.45],
   [7.37, 7.45],
@@ -19,15 +20,17 @@ const PH_REFERENCE_INTERVALS = [
   [7.32, 7.43],
   [7.33, 7.43],
 ];
+const NORMAL_PH = 7.4;
+const SINGLE_DIGIT = /^\d$/;
 
 const isPhRow = (row) => row.label.quantity === 'pH' && row.cells.length > 0;
 const isBound = (cell) => cell.type === 'bound';
 const getLabelKey = ({ label }) => `${label.quantity} ${resolveVariant(label)} ${resolveSample(label)}`;
 
 /**
- * Returns `{ key, position }` for each gas in a table: `key` groups its results and `position` orders it in the text.
- * A time that is unique in the table is the key, so that tables with the same times merge. The only gas of a table
- * gets null, like rows outside tables.
+ * Returns `{ key, position }` for each gas in a table: `key` groups its results and `position` orders it in
+ * the text. A time that is unique in the table is the key, so that tables with the same times merge. The only
+ * gas of a table gets null, like rows outside tables.
  */
 export function createTableSlots(timeTexts, tableToken) {
   if (timeTexts.length === 1) return [null];
@@ -39,12 +42,15 @@ export function createTableSlots(timeTexts, tableToken) {
   });
 }
 
-/** Splits the rows into blocks of `{ headerLines, rows }`. A line of times or a repeated pH label starts a block. */
+/**
+ * Splits the rows into blocks of `{ headerLines, rows }`. A line of times or a repeated pH label starts a
+ * block.
+ */
 function splitIntoBlocks(lines) {
   const blocks = [];
   let block;
   const startBlock = () => {
-    block = { headerLines: [], rows: [], phKeys: [] };
+    block = { headerLines: [], rows: [], phKeys: [], hasReferenceHeading: false };
     blocks.push(block);
   };
   startBlock();
@@ -54,6 +60,7 @@ function splitIntoBlocks(lines) {
       if (block.headerLines.at(-1) !== lines[index - 1]) startBlock();
       block.headerLines.push(line);
     }
+    if (line.rows.length === 0 && line.tokens.some(isReference)) block.hasReferenceHeading = true;
     for (const row of line.rows) {
       if (isPhRow(row)) {
         const key = getLabelKey(row);
@@ -88,7 +95,10 @@ function alignByDelimiters(row, { cellIndexes, delimiterCount }) {
   return alignedCells.filter(Boolean).length === cells.length ? alignedCells : null;
 }
 
-/** Returns the positions of the result columns in a block, or null if the block is not a table of several gases. */
+/**
+ * Returns the positions of the result columns in a block, or null if the block is not a table of several
+ * gases.
+ */
 function findLayout(headerLines, rows) {
   const headerLine = headerLines.at(-1);
   const timeTokens = headerLine?.tokens.filter(isTime) ?? [];
@@ -108,7 +118,8 @@ function findLayout(headerLines, rows) {
   return isPhSeries || findColumnTimes(headerLines, cells.length) ? createLayout(cells, modelRow) : null;
 }
 
-// A bound is a result or a one-sided reference range; it is read as a result only where the count requires it.
+// A bound is a result or a one-sided reference range; it is read as a result only where the count
+// requires it.
 function alignCells(row, layout, hasRangeColumn) {
   const columnCount = layout.cellIndexes.length;
   const unboundedCells = row.cells.filter((cell) => !isBound(cell));
@@ -119,21 +130,22 @@ function alignCells(row, layout, hasRangeColumn) {
   return alignByDelimiters(row, layout) ?? (hasAllCells ? row.cells : null);
 }
 
-function findReferenceColumns(rows) {
+function findReferenceColumns(rows, hasNormalValueColumn) {
   const values = rows.find(isPhRow)?.cells.map((cell) => parseNumber(cell.text)) ?? [];
   const lowIndex = values.findIndex((value, index) =>
     PH_REFERENCE_INTERVALS.some(([low, high]) => value === low && values[index + 1] === high),
   );
-  return lowIndex < 0 ? [] : [lowIndex, lowIndex + 1];
+  if (lowIndex >= 0) return [lowIndex, lowIndex + 1];
+  return hasNormalValueColumn ? [values.lastIndexOf(NORMAL_PH)] : [];
 }
 
-function readTable(headerLines, rows, layout) {
+function readTable({ headerLines, hasReferenceHeading }, rows, layout) {
   const times = findColumnTimes(headerLines, layout.cellIndexes.length);
-  const referenceColumns = times ? [] : findReferenceColumns(rows);
+  const hasRangeColumn = rows.some((row) => row.rangeToken !== null);
+  const referenceColumns = times ? [] : findReferenceColumns(rows, hasReferenceHeading && !hasRangeColumn);
   const columns = [...layout.cellIndexes.keys()].filter((column) => !referenceColumns.includes(column));
   const timeTexts = columns.map((column) => times?.[column] ?? null);
   const tableSlots = createTableSlots(timeTexts, rows[0].token);
-  const hasRangeColumn = rows.some((row) => row.rangeToken !== null);
   const unalignedKeys = new Set();
 
   return rows.flatMap((row) => {
@@ -155,6 +167,8 @@ function readTable(headerLines, rows, layout) {
 
 function selectOnlyCell({ cells }) {
   if (cells.length < 2) return cells[0] ?? null;
+  // "> 17 0" is a bound that has lost its decimal mark.
+  if (isBound(cells[0]) && !cells[0].unitToken && SINGLE_DIGIT.test(cells[1].text)) return cells[0];
   const [first, ...others] = cells.filter((cell) => !isBound(cell));
   if (others.length === 0) return first ?? cells[0];
   // "52 mmHg 35 45": the range has lost its hyphen.
@@ -163,23 +177,44 @@ function selectOnlyCell({ cells }) {
     others.length === 2 &&
     others.every((cell) => isNumber(cell) && cell.unitToken === null) &&
     parseNumber(others[0].text) < parseNumber(others[1].text);
-  return endsWithRange ? first : AMBIGUOUS_CELL;
+  const isInBothGasUnits =
+    cells.length === 2 &&
+    GAS_UNITS.every((unit) => cells.some((cell) => cell.unitToken?.entry.unit === unit));
+  return endsWithRange || isInBothGasUnits ? first : AMBIGUOUS_CELL;
 }
 
 function readSingleResult(row) {
   return { row, cell: selectOnlyCell(row), tableSlot: row.tableSlot, timeText: row.timeText };
 }
 
+function readBlock(block) {
+  const { headerLines, rows } = block;
+  const tableRows = rows.filter((row) => !row.isPaired && row.cells.length > 0);
+  const layout = tableRows.length > 0 ? findLayout(headerLines, tableRows) : null;
+  if (!layout) return rows.map(readSingleResult);
+  const pairedResults = rows.filter((row) => row.isPaired).map(readSingleResult);
+  return readTable(block, tableRows, layout).concat(pairedResults);
+}
+
 /**
- * Returns the results in the rows of `lines` as `{ row, cell, tableSlot, timeText }`: one per column for a row in a
- * table of several gases, otherwise one per row. `cell` is null for a label without a result.
+ * Returns the results in the rows of `lines` as `{ row, cell, tableSlot, timeText }`: one per column for a
+ * row in a table of several gases, otherwise one per row. `cell` is null for a label without a result.
  */
 export function listResults(lines) {
-  return splitIntoBlocks(lines).flatMap(({ headerLines, rows }) => {
-    const tableRows = rows.filter((row) => !row.isPaired && row.cells.length > 0);
-    const layout = tableRows.length > 0 ? findLayout(headerLines, tableRows) : null;
-    if (!layout) return rows.map(readSingleResult);
-    const pairedResults = rows.filter((row) => row.isPaired).map(readSingleResult);
-    return readTable(headerLines, tableRows, layout).concat(pairedResults);
+  const results = [];
+  const headerTimes = [];
+  const slotsByKey = new Map();
+  for (const block of splitIntoBlocks(lines)) {
+    const timeTokens = block.headerLines.at(-1)?.tokens.filter(isTime);
+    for (const result of readBlock(block)) {
+      results.push(result);
+      headerTimes.push(timeTokens?.length === 1 ? timeTokens[0].text : null);
+      if (result.tableSlot) slotsByKey.set(result.tableSlot.key, result.tableSlot);
+    }
+  }
+  // A table with one column joins the column of another table that has the same time.
+  results.forEach((result, index) => {
+    result.tableSlot ??= slotsByKey.get(headerTimes[index]) ?? null;
   });
+  return results;
 }

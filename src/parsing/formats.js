@@ -1,13 +1,15 @@
 /**
- * The bundled ParserFormat list. Every enabled format applies to every text, and the first matching pattern wins.
+ * The bundled ParserFormat list. Every enabled format applies to every text, and the first matching pattern
+ * wins.
  *
  * A `labelPatterns` entry has:
- * - `pattern`: matched as a whole word in any letter case. A space stands for optional whitespace. No capture groups.
+ * - `pattern`: matched as a whole word in any letter case. A space stands for optional whitespace. No capture
+ *   groups.
  * - `quantity`: an analyte, or 'fio2'.
  * - `qualifier` (optional): what the name itself implies; see `resolveVariant` in labels.js.
  *
- * Words around a name, such as "(P,st)", "arterial" and "urine", are in keywords.js, so that they still apply when a
- * format is switched off.
+ * Words around a name, such as "(P,st)", "arterial" and "urine", are in keywords.js, so that they still apply
+ * when a format is switched off.
  *
  * `unitHints` maps a printed spelling to its unit.
  */

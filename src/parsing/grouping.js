@@ -15,9 +15,9 @@ function findAnchors(readings) {
 }
 
 /**
- * Returns a function that gives the gas of a reading between two anchors: 'previous', 'next' or null if unknown.
- * A reading belongs to the anchor in its sentence. Otherwise the layout decides: a kind of reading that occurs before
- * the first anchor and not after the last is printed above its pH, and the reverse.
+ * Returns a function that gives the gas of a reading between two anchors: 'previous', 'next' or null if
+ * unknown. A reading belongs to the anchor in its sentence. Otherwise the layout decides: a kind of reading
+ * that occurs before the first anchor and not after the last is printed above its pH, and the reverse.
  */
 function createSideFinder(readings, anchors) {
   const statements = readings.filter((reading) => reading.hasCell || !isAnalyteReading(reading));
@@ -79,8 +79,8 @@ function splitByOrder(readings, anchors) {
 }
 
 /**
- * Moves each reading whose own `field` (time or sample type) differs from that of its anchor to the one gas that
- * matches it. Without exactly one such gas, the reading is dropped.
+ * Moves each reading whose own `field` (time or sample type) differs from that of its anchor to the one gas
+ * that matches it. Without exactly one such gas, the reading is dropped.
  */
 function regroupByField(gases, field) {
   if (gases.every(({ anchor }) => anchor[field] === null)) return gases;

@@ -1,8 +1,9 @@
 const defineQualifier = (qualifier, pattern) => ({ type: 'qualifier', qualifier, pattern });
 
 /**
- * The words that give a label or a number its meaning, in English and the Nordic languages. Patterns follow the rules
- * of formats.js, and the first match wins. Any other word between a label and a number blocks the number.
+ * The words that give a label or a number its meaning, in English and the Nordic languages. Patterns follow
+ * the rules of formats.js, and the first match wins. Any other word between a label and a number blocks the
+ * number.
  */
 export const KEYWORDS = [
   // Phrases that contain a label or a keyword without meaning it.
@@ -82,11 +83,14 @@ export const KEYWORDS = [
   {
     type: 'otherTest',
     containedAnalytes: ['Na', 'K', 'Cl', 'HCO3'],
-    pattern: /an(?:[ij]on)? gapc?|a gap|ag/,
+    pattern: /(?:a[a-z]{0,4})?gapc?|ag/,
   },
 
   // Words that open a passage without blood results.
-  { type: 'specimen', pattern: /urin[a-zø]{0,9}|ua|csf|cerebrospinal|spinal(?:væske)?|pleura(?:l|væske)?/ },
+  {
+    type: 'specimen',
+    pattern: /urin[a-zø]{0,9}|ua|csf|cerebrospinal|spinal(?:væske)?|pleura(?:l fluid|l|væske)?/,
+  },
   { type: 'specimen', pattern: /ascitic|(?:peritoneal|synovial|drain) fluid|gastric|stool|dialysate?/ },
   { type: 'target', pattern: /aim(?:s|ing)?|target(?:s|ing)?|goals?|keep|maintain|if|until|plan|titrate/ },
   { type: 'target', pattern: /(?:behandlings)?mål|tilstreb(?:e|es)?|sikt(?:e|er)?|hvis|dersom|inntil/ },
@@ -101,8 +105,11 @@ export const KEYWORDS = [
   },
   { type: 'connector', pattern: /(?:low|high|elevated|raised|normal|stable) (?:at|to)/ },
   { type: 'connector', pattern: /(?:steg|steget|falt|sank|økte|økt) til/ },
-  { type: 'connector', pattern: /of|is|was|now|still|på|er|var|nå|(?:your )?value|result(?:at)?|verdi|svar/ },
-  { type: 'connector', pattern: /view trends|pluss?/ },
+  {
+    type: 'connector',
+    pattern: /of|is|was|now|still|på|er|var|nå|(?:your )?values?|latest|result(?:at)?|verdi|svar/,
+  },
+  { type: 'connector', pattern: /view trends|pluss?|(?:at|ved)(?= \d\d(?:[.,]\d)? (?:°|c\b))/ },
   { type: 'listConnector', pattern: /were|are|respectively|henholdsvis|hhv\.?/ },
   { type: 'conjunction', pattern: /and|og|och/ },
   { type: 'minus', pattern: /minus|neg(?:ative?)?(?= \d)/ },

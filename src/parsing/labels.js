@@ -56,7 +56,7 @@ function findLastIndex(tokens, nameIndex) {
   return lastIndex;
 }
 
-function namesAnotherQuantity(tokens, firstIndex, nameToken) {
+function namesAnotherQuantity(tokens, { firstIndex, lastIndex, nameToken }) {
   const { quantity } = nameToken.entry;
   const adjacentToken = tokens[firstIndex - 1];
   const hasSeparator = ['-', '(', '['].includes(adjacentToken?.text);
@@ -65,8 +65,12 @@ function namesAnotherQuantity(tokens, firstIndex, nameToken) {
   if (!previousToken) return false;
 
   const isVerb = nameToken.text === 'be' && adjacentToken.text.endsWith('ly');
+  const isHeading = lastIndex === tokens.length - 1 || isLabel(tokens[lastIndex + 1]);
+  // "Sodium bicarbonate 50" is a dose, but "Na K Cl" is a table header.
   const isSalt =
-    ['Na', 'K'].includes(previousToken.entry.quantity) && ['HCO3', 'Cl', 'lactate'].includes(quantity);
+    !isHeading &&
+    ['Na', 'K'].includes(previousToken.entry.quantity) &&
+    ['HCO3', 'Cl', 'lactate'].includes(quantity);
   return isVerb || isSalt || previousToken.type === 'modifier' || isReference(adjacentToken);
 }
 
@@ -77,14 +81,16 @@ function readLabel(tokens, nameIndex, report) {
   const printedText = report.text.slice(tokens[firstIndex].start, tokens[lastIndex].end);
   const text = printedText.replace(WHITESPACE, ' ').slice(0, MAX_SOURCE_LABEL_LENGTH);
   const qualifiers = tokens.slice(firstIndex, lastIndex + 1).map(getQualifier);
-  if (report.isDanish && DANISH_STANDARD_BICARBONATE.test(text)) qualifiers.push('standard');
-  if (namesAnotherQuantity(tokens, firstIndex, nameToken)) qualifiers.push('otherQuantity');
+  if (DANISH_STANDARD_BICARBONATE.test(text)) {
+    qualifiers.push(report.isDanish ? 'standard' : 'possiblyStandard');
+  }
+  if (namesAnotherQuantity(tokens, { firstIndex, lastIndex, nameToken })) qualifiers.push('otherQuantity');
   return { quantity: nameToken.entry.quantity, qualifiers, text, nameToken, firstIndex, lastIndex };
 }
 
 /**
- * Returns the labels in `tokens`. A label is a name with the qualifiers around it, such as "P(aB)-pCO2 (37°C)", and
- * covers the tokens from `firstIndex` to `lastIndex`.
+ * Returns the labels in `tokens`. A label is a name with the qualifiers around it, such as "P(aB)-pCO2
+ * (37°C)", and covers the tokens from `firstIndex` to `lastIndex`.
  */
 export function findLabels(tokens, report) {
   const labels = [];
@@ -100,7 +106,10 @@ export function findLabels(tokens, report) {
 function resolveBicarbonateVariant(qualifiers) {
   // "(P,t)" is "(P,st)" with a letter lost.
   if (qualifiers.includes('standard') || qualifiers.includes('letterT')) return 'standard';
-  return ['totalCo2', 'unspecifiedCo2'].find((variant) => qualifiers.includes(variant)) ?? 'plain';
+  return (
+    ['possiblyStandard', 'totalCo2', 'unspecifiedCo2'].find((variant) => qualifiers.includes(variant)) ??
+    'plain'
+  );
 }
 
 function resolveBaseExcessVariant(qualifiers) {
@@ -109,9 +118,9 @@ function resolveBaseExcessVariant(qualifiers) {
 }
 
 /**
- * Returns the form of the quantity that a label names: 'plain', 'corrected' (to the patient's temperature), 'standard',
- * 'totalCo2', 'unspecifiedCo2', 'extracellular' or 'blood'. Returns null for a label of another quantity, such as
- * "corrected sodium" or "standard pH".
+ * Returns the form of the quantity that a label names: 'plain', 'corrected' (to the patient's temperature),
+ * 'standard', 'possiblyStandard', 'totalCo2', 'unspecifiedCo2', 'extracellular' or 'blood'. Returns null for
+ * a label of another quantity, such as "corrected sodium" or "standard pH".
  */
 export function resolveVariant({ quantity, qualifiers }) {
   if (qualifiers.includes('otherQuantity')) return null;

@@ -1,5 +1,6 @@
 import { PARSER_FORMATS } from './formats';
 import { KEYWORDS } from './keywords';
+import { createEntry, matchesAt } from './tokens';
 
 export const LETTERS = 'A-Za-zµÀ-ÖØ-öø-ɏ\\u0370-\\u1fff\\u3040-\\ud7ff';
 
@@ -7,6 +8,7 @@ export const LETTERS = 'A-Za-zµÀ-ÖØ-öø-ɏ\\u0370-\\u1fff\\u3040-\\ud7ff';
 const WORD_END = '(?:(?![a-zà-öø-ɏ])|(?<![a-zà-öø-ɏ]))';
 // Bounded, so that a long run of tabs cannot cause backtracking.
 const OPTIONAL_WHITESPACE = '[ \\t]{0,2}';
+const LOOKAHEAD = '(?=';
 const REGEX_SYNTAX_CHARACTER = /[.*+?^${}()|[\]\\]/g;
 
 function listUnitEntries(formats) {
@@ -20,18 +22,47 @@ function listUnitEntries(formats) {
     }));
 }
 
-/**
- * Compiles the enabled formats and the keywords into one sticky regex.
- * Returns `{ regex, entries }`, where capture group n + 1 belongs to `entries[n]`.
- */
-export function compileLexicon(formatSwitches) {
+/** Returns the labels of the enabled formats, the units and the keywords, in order of precedence. */
+export function listLexiconEntries(formatSwitches) {
   const formats = PARSER_FORMATS.filter((format) => formatSwitches?.[format.id] !== false);
-  const entries = [
+  return [
     ...formats.flatMap((format) => format.labelPatterns).map((entry) => ({ type: 'label', ...entry })),
-    // Units ignore `formatSwitches`: a value without its printed unit would be shown in the unit from Settings.
+    // Units ignore `formatSwitches`: a value without its printed unit would be shown in the unit
+    // from Settings.
     ...listUnitEntries(PARSER_FORMATS),
     ...KEYWORDS,
-  ];
-  const groups = entries.map(({ pattern }) => `(${pattern.source.replace(/ /g, OPTIONAL_WHITESPACE)})`);
-  return { regex: new RegExp(`(?:${groups.join('|')})${WORD_END}`, 'iy'), entries };
+  ].map(createEntry);
+}
+
+function compileAlternatives(entries, groupStart) {
+  const groups = entries.map(
+    ({ pattern }) => `${groupStart}${pattern.source.replace(/ /g, OPTIONAL_WHITESPACE)})`,
+  );
+  return new RegExp(`(?:${groups.join('|')})${WORD_END}`, 'iy');
+}
+
+/** Returns a function that gives `{ entry, text }` for the lexicon entry at an index of a line, or null. */
+export function createLexiconMatcher(formatSwitches) {
+  const entries = listLexiconEntries(formatSwitches);
+  const anyEntry = compileAlternatives(entries, '(?:');
+  const capturedEntry = compileAlternatives(entries, '(');
+  const contextualEntry = compileAlternatives(
+    entries.filter(({ pattern }) => pattern.source.includes(LOOKAHEAD)),
+    '(?:',
+  );
+  // One capture group per entry is slow, so it is used once for each spelling whose entry needs no lookahead.
+  const matchesByText = new Map();
+
+  return function matchLexicon(line, index) {
+    if (!matchesAt(anyEntry, line, index)) return null;
+    const text = line.slice(index, anyEntry.lastIndex);
+    const isCacheable = !matchesAt(contextualEntry, line, index);
+    const cachedMatch = isCacheable && matchesByText.get(text);
+    if (cachedMatch) return cachedMatch;
+
+    capturedEntry.lastIndex = index;
+    const match = { entry: entries[capturedEntry.exec(line).indexOf(text, 1) - 1], text };
+    if (isCacheable) matchesByText.set(text, match);
+    return match;
+  };
 }

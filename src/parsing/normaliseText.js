@@ -11,7 +11,7 @@ const SUBSCRIPT_DIGIT = /[₀-₉]/g;
 // After a digit, a superscript is a footnote mark and must not become a decimal.
 const SUPERSCRIPT_IN_FORMULA = /([a-z])([²³])/gi;
 // Norwegian print uses ÷ as a minus sign.
-const MINUS_VARIANT = /[\u2010-\u2015−⁻₋﹣÷]/g;
+const MINUS_VARIANT = /[\u2010-\u2015−⁻₋﹣¯÷]/g;
 const PLUS_VARIANT = /[⁺₊]/g;
 const DEGREE_VARIANT = /[º˚]/g;
 const RAISED_DECIMAL_POINT = /(\d)·(?=\d)/g;
@@ -25,7 +25,9 @@ const WRAPPED_SUBSCRIPT = /\b(pa?c?o|hco|fio)\n(?=[23](?![\d.,]))/gi;
 // Recognition drops the spaces in headings: "SampletypeVenous", "VENOUSSAMPLE".
 const JOINED_SAMPLE_WORD = /type(?=arteri|ven|[ck]ap)|(?:arterial|venous|capillary)(?=sample|blood)/gi;
 
-/** Returns `text` with one spelling of each line break, space, sign and digit. Letter case and tabs are kept. */
+/**
+ * Returns `text` with one spelling of each line break, space, sign and digit. Letter case and tabs are kept.
+ */
 export function normaliseText(text) {
   return text
     .replace(INVISIBLE_CHARACTER, '')

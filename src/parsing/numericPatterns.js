@@ -1,3 +1,5 @@
+import { createEntry } from './tokens';
+
 const SPACE = '[ \\t]';
 const NUMBER = '\\d{1,4}(?:[.,]\\d{1,4})?';
 const NUMBER_END = '(?![.,]?\\d)';
@@ -15,7 +17,7 @@ const DATE = [
 // "2 -3" is two numbers, because base excess columns look like that.
 const RANGE_SEPARATOR = `(?:-{1,2}${SPACE}?|${SPACE}-${SPACE}|${SPACE}?(?:~|to|til)${SPACE}?)`;
 
-const definePattern = (type, source) => ({ type, regex: new RegExp(source, 'iy') });
+const definePattern = (type, source) => createEntry({ type, pattern: new RegExp(source, 'iy') });
 
 /** Tokens that start with a digit, in order of precedence. The last pattern always matches. */
 export const DIGIT_PATTERNS = [
@@ -41,7 +43,10 @@ export const DIGIT_PATTERNS = [
   definePattern('malformedNumber', '\\d(?:[\\d.,]{0,40}\\d)?'),
 ];
 
-/** Tokens that start with neither a letter nor a digit, in order of precedence. The last pattern always matches. */
+/**
+ * Tokens that start with neither a letter nor a digit, in order of precedence. The last pattern always
+ * matches.
+ */
 export const SYMBOL_PATTERNS = [
   definePattern(
     'range',

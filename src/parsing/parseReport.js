@@ -2,7 +2,7 @@ import { readAnnotations } from './annotations';
 import { listResults } from './columnTables';
 import { groupIntoGases } from './grouping';
 import { hasDanishNotation } from './labels';
-import { compileLexicon } from './lexicon';
+import { createLexiconMatcher } from './lexicon';
 import { MAX_REPORT_LENGTH, normaliseText } from './normaliseText';
 import { createResultFilter } from './passages';
 import { evaluateResults } from './readings';
@@ -14,10 +14,15 @@ import { markCorrectedRows } from './temperatureBlocks';
 import { tokeniseText } from './tokenise';
 import { joinWrappedRows } from './wrappedRows';
 
+function mergeRows(labelledRows, shorthandRows) {
+  if (shorthandRows.length === 0) return labelledRows;
+  return labelledRows.concat(shorthandRows).sort((first, second) => first.token.start - second.token.start);
+}
+
 /** Returns the lines of normalised `text` as `{ tokens, delimiterCount, labels, rows }`. */
 function readLines(text, formatSwitches) {
   const report = { text, isDanish: hasDanishNotation(text) };
-  const lines = joinWrappedRows(tokeniseText(text, compileLexicon(formatSwitches)));
+  const lines = joinWrappedRows(tokeniseText(text, createLexiconMatcher(formatSwitches)));
   const tableRowsByLine = readRowTables(lines, report);
   const readShorthand = createShorthandReader(report);
   const filterResults = createResultFilter();
@@ -26,19 +31,24 @@ function readLines(text, formatSwitches) {
     const { tokens, delimiterCount } = line;
     const { rows: shorthandRows, remainingTokens } = readShorthand(line);
     const labelledRows = readLabelledRows({ tokens: remainingTokens, delimiterCount }, report);
-    const rows =
-      tableRowsByLine.get(line) ??
-      shorthandRows.concat(labelledRows).sort((first, second) => first.token.start - second.token.start);
+    const rows = tableRowsByLine.get(line) ?? mergeRows(labelledRows, shorthandRows);
     const labels = labelledRows.map((row) => row.label);
     return { tokens, delimiterCount, labels, rows: filterResults(tokens, rows) };
   });
 }
 
+// A discussion quotes its gas: "The pH of 7.25 shows acidaemia."
+function repeatsPartOf({ values }, previousGas) {
+  const isRepeated = ({ analyte, value }) =>
+    previousGas.values.some((previous) => previous.analyte === analyte && previous.value === value);
+  return values.length < previousGas.values.length && values.every(isRepeated);
+}
+
 /**
- * Reads the blood gases in pasted or recognised `text`, in text order. Each gas is
- * `{ values: [{ analyte, value, unit, sourceLabel }], fio2, sample, timeText, skipped: [{ analyte, reason }] }`.
- * `unit` is null where the text states none. `formatSwitches` maps a format id to false to disable its labels.
- * Returns [] if `text` has no value or is longer than MAX_REPORT_LENGTH.
+ * Reads the blood gases in pasted or recognised `text`, in text order. Each gas is `{ values: [{ analyte,
+ * value, unit, sourceLabel }], fio2, sample, timeText, skipped: [{ analyte, reason }] }`. `unit` is null
+ * where the text states none. `formatSwitches` maps a format id to false to disable its labels. Returns [] if
+ * `text` has no value or is longer than MAX_REPORT_LENGTH.
  */
 export function parseReport(text, { formatSwitches } = {}) {
   if (typeof text !== 'string' || text.length > MAX_REPORT_LENGTH) return [];
@@ -49,5 +59,6 @@ export function parseReport(text, { formatSwitches } = {}) {
   const summary = summariseReadings(readings);
   return groupIntoGases(readings)
     .map((group) => buildGas(group, summary))
-    .filter((gas) => gas !== null);
+    .filter((gas) => gas !== null)
+    .filter((gas, index, gases) => index === 0 || !repeatsPartOf(gas, gases[index - 1]));
 }

@@ -4,11 +4,15 @@ import { createTypeTest, isCell, isLabel, isPunctuation, isRange, isReference, i
 const MAX_HEADING_WORDS = 3;
 const BLOOD_QUALIFIERS = [...SAMPLE_TYPES, 'plasma'];
 const GAS_ONLY_QUANTITIES = ['pCO2', 'pO2', 'BE', 'fio2'];
+const RESULTS_WORD = /^result/i;
+const CALCIUM_REFERENCE_PH = /^7[.,]40?$/;
 
 const isPassageKeyword = createTypeTest('specimen', 'target', 'dose', 'reference', 'referenceHeading');
 const isData = (token) => isCell(token) || isRange(token);
 
-/** Returns the keyword that makes a line the heading of a passage ("Urine", "Reference Ranges"), or undefined. */
+/**
+ * Returns the keyword that makes a line the heading of a passage ("Urine", "Reference Ranges"), or undefined.
+ */
 function findHeadingToken(words) {
   if (words.length === 1 && words[0].type === 'referenceHeading') return words[0];
   if (words.length > MAX_HEADING_WORDS || words.some(isData) || words.some(isLabel)) return undefined;
@@ -26,39 +30,57 @@ function opensPassage(tokens, index, nextRow) {
   return isLabel(nextToken) && (hasColon || token.type === 'referenceHeading');
 }
 
+// A list of ranges has subheadings such as "Gases", so a panel name alone does not end it.
+function startsNextReport(token) {
+  if (token.type !== 'panelName') return isTime(token) || token.type === 'sampleWord';
+  return token.entry.qualifier !== undefined || RESULTS_WORD.test(token.text);
+}
+
+// "Ca++ 1.20 (pH 7.4)": ionised calcium is reported as it would be at this pH.
+function isCalciumReferencePh(tokens, rows) {
+  if (rows.length !== 1 || rows[0].label.quantity !== 'pH') return false;
+  const namesCalcium = (token) => token.entry.containedAnalytes?.includes('pH');
+  return CALCIUM_REFERENCE_PH.test(rows[0].cells[0]?.text ?? '') && tokens.some(namesCalcium);
+}
+
 function isEndedByToken(passage, token, previousToken) {
   if (token.type === 'close') return passage.isInBrackets;
   if (token.type === 'sentenceEnd') return !passage.hasHeading;
   if (previousToken === passage.token) return false;
+  if (isReference(passage.token)) return startsNextReport(token);
   if (token.type === 'panelName') return true;
-  if (isReference(passage.token) && (isTime(token) || token.type === 'sampleWord')) return true;
   return passage.token.type === 'specimen' && BLOOD_QUALIFIERS.includes(token.entry.qualifier);
 }
 
-function isEndedByRow(passage, row) {
+function isEndedByRow(passage, row, nextRow) {
   const { quantity } = row.label;
   switch (passage.token.type) {
     case 'dose':
       return quantity === 'pH' || GAS_ONLY_QUANTITIES.includes(quantity);
     case 'specimen':
-      return passage.hasHeading && GAS_ONLY_QUANTITIES.includes(quantity);
+      if (passage.hasHeading) return GAS_ONLY_QUANTITIES.includes(quantity);
+      // "Urine ketones positive, pH 7.10, pCO2 2.5"
+      return (
+        passage.precedesWord && quantity === 'pH' && GAS_ONLY_QUANTITIES.includes(nextRow?.label.quantity)
+      );
     default:
-      // A list of limits names each label once and has no results beside its ranges.
-      return passage.labelTexts.has(row.label.text) || (row.rangeToken !== null && row.cells.length === 1);
+      // A list of limits names each label once. If its first row has a result, the heading was a column's.
+      if (passage.labelTexts.size > 0) return passage.labelTexts.has(row.label.text);
+      return row.rangeToken !== null && row.cells.length > 0;
   }
 }
 
 /**
- * Returns a function that takes each line in turn and returns its rows that are blood results. It leaves out targets,
- * doses, other specimens, lists of reference ranges, and labels inside the name of another test ("Anion gap (K+)").
- * Such a passage ends with its sentence or, under a heading, when blood results resume.
+ * Returns a function that takes each line in turn and returns its rows that are blood results. It leaves out
+ * targets, doses, other specimens, lists of reference ranges, and labels inside the name of another test
+ * ("Anion gap (K+)"). Such a passage ends with its sentence or, under a heading, when blood results resume.
  */
 export function createResultFilter() {
   let passage = null;
 
-  function isResult(row, containedAnalytes) {
+  function isResult(row, nextRow, containedAnalytes) {
     if (containedAnalytes?.includes(row.label.quantity) && !row.isPaired) return false;
-    if (passage && isEndedByRow(passage, row)) passage = null;
+    if (passage && isEndedByRow(passage, row, nextRow)) passage = null;
     if (!passage) return true;
     passage.labelTexts.add(row.label.text);
     return row.label.quantity === 'fio2' && isReference(passage.token);
@@ -81,16 +103,17 @@ export function createResultFilter() {
     tokens.forEach((token, index) => {
       if (passage && isEndedByToken(passage, token, tokens[index - 1])) passage = null;
       if (!passage && isPassageKeyword(token) && opensPassage(tokens, index, rows[rowIndex])) {
-        passage = { token, hasHeading: false, isInBrackets, labelTexts: new Set() };
+        const precedesWord = tokens[index + 1]?.type === 'word';
+        passage = { token, hasHeading: false, isInBrackets, precedesWord, labelTexts: new Set() };
       }
       if (token.type === 'open' || token.type === 'close') isInBrackets = token.type === 'open';
       if (token.type === 'otherTest') containedAnalytes = token.entry.containedAnalytes;
       if (isData(token) || (token.type === 'panelName' && !isInBrackets)) containedAnalytes = null;
 
       for (; rows[rowIndex]?.token === token; rowIndex += 1) {
-        if (isResult(rows[rowIndex], containedAnalytes)) results.push(rows[rowIndex]);
+        if (isResult(rows[rowIndex], rows[rowIndex + 1], containedAnalytes)) results.push(rows[rowIndex]);
       }
     });
-    return results;
+    return isCalciumReferencePh(tokens, results) ? [] : results;
   };
 }

@@ -2,7 +2,8 @@ import { getAllowedUnits, isWithinHardLimits, normaliseFio2, parseNumber } from 
 import { hasLeadingHyphen } from './cells';
 import { resolveSample, resolveVariant } from './labels';
 
-// More decimals than an analyser prints: a thousands separator ("1,200"), or an arrow that was read as a digit.
+// More decimals than an analyser prints: a thousands separator ("1,200"), or an arrow that was read
+// as a digit.
 const EXCESS_PH_DECIMALS = /[.,]\d{4}/;
 const EXCESS_DECIMALS = /[.,]\d{3}/;
 const DECIMAL_MARK = /[.,]/;
@@ -15,8 +16,9 @@ const NO_RESULT = {};
 const AMBIGUOUS = { reason: 'ambiguous' };
 
 /**
- * Returns a reading: one statement about a `quantity`, which is an analyte, 'fio2', 'sample' or 'time'. `value` is null
- * where the text has no usable value, and `reason` then gives the cause, if there is one to report.
+ * Returns a reading: one statement about a `quantity`, which is an analyte, 'fio2', 'sample' or 'time'.
+ * `value` is null where the text has no usable value, and `reason` then gives the cause, if there is one to
+ * report.
  */
 export function createReading(quantity, token, fields) {
   return {
@@ -36,7 +38,10 @@ export function createReading(quantity, token, fields) {
   };
 }
 
-/** Returns the allowed unit that `unitToken` states, null for no unit, or undefined for a unit of something else. */
+/**
+ * Returns the allowed unit that `unitToken` states, null for no unit, or undefined for a unit of something
+ * else.
+ */
 function resolveUnit(analyte, unitToken) {
   if (!unitToken) return analyte === 'pH' ? '' : null;
   const { unit } = unitToken.entry;
@@ -112,7 +117,8 @@ export function evaluateResults(results) {
         sample: resolveSample(label),
         sourceLabel: label.text,
         hasCell: cell !== null,
-        // A label that opens its line is a result row even if the result is unreadable; a label in prose is not.
+        // A label that opens its line is a result row even if the result is unreadable; a label in
+        // prose is not.
         isResultRow: value !== undefined || reason !== undefined || label.firstIndex <= MAX_FLAG_TOKENS,
         timeText,
         tableSlot,

@@ -6,9 +6,13 @@ import { createRow, readRow } from './rows';
 import { createTypeTest, isCell, isLabel, isNumber, isPunctuation, isRange, isTime, isUnit } from './tokens';
 
 const isHeaderFiller = createTypeTest('slash', 'conjunction', 'listConnector');
+const isWord = createTypeTest('word');
 const isHeading = (token) => !isPunctuation(token) && !isUnit(token) && !isHeaderFiller(token);
 
-/** Returns one entry per heading from the first label on: an empty row for a label, or null for another heading. */
+/**
+ * Returns one entry per heading from the first label on: an empty row for a label, or null for another
+ * heading.
+ */
 function readHeadings(tokens, report) {
   const labels = findLabels(tokens, report);
   return labels.flatMap((label, index) => {
@@ -55,6 +59,9 @@ function pairByDelimiters(header, line, cells) {
 }
 
 function pairByOrder({ headings, hasRowHeading }, line, cells) {
+  // Without a pH to check the alignment, "BP 120/80" under "Low sodium and chloride" would pass as results.
+  const hasPh = headings.some((heading) => heading?.label.quantity === 'pH');
+  if (!hasPh && line.tokens.some(isWord)) return [];
   // A time such as "12.15" looks like a number.
   const startsWithCell = isCell(line.tokens.find((token) => !isPunctuation(token)));
   const resultCells = hasRowHeading && startsWithCell ? cells.slice(1) : cells;
@@ -79,12 +86,15 @@ function readRecord(header, line) {
 
 function createRecordRows({ line, pairs, timeText }, tableSlot) {
   return pairs.map(({ heading: { label, unitToken }, cell }) => {
-    const row = createRow({ ...label, qualifiers: [...label.qualifiers] }, line.tokens[0], [cell]);
+    const row = createRow(label, line.tokens[0], [cell]);
     return Object.assign(row, { unitToken, timeText, tableSlot, isPaired: true });
   });
 }
 
-/** Reads tables that have the labels in a header and one gas per line. Returns a Map from each such line to its rows. */
+/**
+ * Reads tables that have the labels in a header and one gas per line. Returns a Map from each such line to
+ * its rows.
+ */
 export function readRowTables(lines, report) {
   const tables = [];
   let header = null;
@@ -95,6 +105,8 @@ export function readRowTables(lines, report) {
     } else if (header && line.tokens.some(isCell)) {
       const record = readRecord(header, line);
       if (record.pairs.length > 0) tables.at(-1).push(record);
+    } else if (line.tokens.some(isWord) && !line.tokens.some(isUnit)) {
+      header = null;
     } else if (header) {
       applyUnitLine(header, line);
     }

@@ -1,4 +1,4 @@
-import { readCell, removeGaugeTicks, removeSplitRanges } from './cells';
+import { AMBIGUOUS_CELL, readCell, removeGaugeTicks, removeSplitRanges } from './cells';
 import { findLabels, getQualifier } from './labels';
 import { createTypeTest, isCell, isNumber, isPunctuation, isRange, isReference, isUnit } from './tokens';
 
@@ -12,6 +12,7 @@ const isFillerBeforeCells = createTypeTest(
 );
 const isFillerBetweenCells = createTypeTest('conjunction', 'slash');
 const isUnknownTerm = createTypeTest('word', 'modifier', 'specimen', 'target', 'slash', 'otherTest');
+const namesAnotherQuantity = createTypeTest('specimen', 'modifier');
 const isRangeLimit = createTypeTest('range', 'bound');
 
 /** Returns a row: a label with the cells that may hold its results. `token` locates the row in the text. */
@@ -49,7 +50,7 @@ function readBrackets(row, tokens, openIndex, closeIndex) {
   if (isBeforeCells && content.some(isUnknownTerm)) {
     row.label.qualifiers.push('otherQuantity');
   } else if (content.length === 1 && content[0].type !== 'temperature') {
-    row.label.qualifiers.push(content[0].type === 'specimen' ? 'otherQuantity' : getQualifier(content[0]));
+    row.label.qualifiers.push(namesAnotherQuantity(content[0]) ? 'otherQuantity' : getQualifier(content[0]));
   } else if (isBeforeCells && content.length === 2 && tokens[openIndex].text === '(') {
     const isResult = isNumber(tokens[closeIndex - 2]) && isUnit(tokens[closeIndex - 1]);
     if (isResult) row.cells.push(readCell(tokens, closeIndex - 2));
@@ -61,7 +62,10 @@ function findPreviousWord(tokens, index) {
   return isPunctuation(previousToken) ? tokens[index - 2] : previousToken;
 }
 
-/** Adds the cell at `index` to `row`. Returns false if the number starts another statement: "K 3.1, 2 hours later". */
+/**
+ * Adds the cell at `index` to `row`. Returns false if the number starts another statement: "K 3.1, 2 hours
+ * later".
+ */
 function addCell(row, tokens, index, isList) {
   const cell = readCell(tokens, index);
   const previousWord = findPreviousWord(tokens, index);
@@ -72,7 +76,10 @@ function addCell(row, tokens, index, isList) {
   return true;
 }
 
-/** Reads the row of `label` from the tokens before `endIndex`, up to the first token that a row cannot contain. */
+/**
+ * Reads the row of `label` from the tokens before `endIndex`, up to the first token that a row cannot
+ * contain.
+ */
 export function readRow(label, tokens, endIndex, isList = false) {
   const row = createRow(label, label.nameToken);
   let index = label.lastIndex + 1;
@@ -106,6 +113,10 @@ function continuesCells(row, token) {
   return isFillerBetweenCells(token) || (followsRange && token.type === 'connector');
 }
 
+function isNumerator({ cells, endToken }) {
+  return cells.length === 0 && endToken?.type === 'slash';
+}
+
 // "pO2(a)/FO2(I) 373" is a ratio, but "pH 7.25 / pCO2 30" is two results.
 function isDenominator(row, previousRow, tokens) {
   const { firstIndex } = row.label;
@@ -123,6 +134,13 @@ function isListedBefore(row, nextRow, tokens) {
     : row.endToken === separator && separator.type === 'conjunction';
 }
 
+// In "urea and glucose were 8 …", the first number is not the glucose.
+function endsList({ label }, listedRows, tokens) {
+  if (tokens[label.firstIndex - 1]?.type !== 'conjunction') return false;
+  const hasListVerb = tokens[label.lastIndex + 1]?.type === 'listConnector';
+  return hasListVerb || (listedRows.length > 1 && tokens[label.lastIndex + 1]?.type === 'connector');
+}
+
 // "pH, pCO2 and HCO3 were 7.52, 47 and 38": the last row holds one cell for each listed label.
 function pairListedRows(rows, tokens) {
   let listedRows = [];
@@ -130,7 +148,10 @@ function pairListedRows(rows, tokens) {
     if (index > 0 && !isListedBefore(rows[index - 1], row, tokens)) listedRows = [];
     listedRows.push(row);
     const { cells } = row;
-    if (listedRows.length < 2 || cells.length !== listedRows.length) return;
+    if (listedRows.length < 2 || cells.length !== listedRows.length) {
+      if (cells.length > 0 && endsList(row, listedRows, tokens)) row.cells = [AMBIGUOUS_CELL];
+      return;
+    }
     row.unitToken = null;
     listedRows.forEach((listedRow, cellIndex) => {
       listedRow.cells = [cells[cellIndex]];
@@ -142,6 +163,7 @@ function pairListedRows(rows, tokens) {
 /** Returns one row for each label on `line`. */
 export function readLabelledRows({ tokens, delimiterCount }, report) {
   const labels = findLabels(tokens, report);
+  if (labels.length === 0) return [];
   const isList = tokens.some((token) => token.type === 'listConnector');
   const rows = labels.map((label, index) =>
     readRow(label, tokens, labels[index + 1]?.firstIndex ?? tokens.length, isList),
@@ -151,5 +173,5 @@ export function readLabelledRows({ tokens, delimiterCount }, report) {
     row.delimiterCount = delimiterCount;
     if (row.label.quantity !== 'BE') row.cells = removeSplitRanges(row.cells);
   }
-  return rows.filter((row, index) => !isDenominator(row, rows[index - 1], tokens));
+  return rows.filter((row, index) => !isNumerator(row) && !isDenominator(row, rows[index - 1], tokens));
 }

@@ -1,4 +1,4 @@
-import { isPlausibleBaseExcess } from './baseExcess';
+import { isActualBicarbonate, isPlausibleBaseExcess } from './plausibility';
 import { getCommonValue, groupBy, preferItems } from './collections';
 import { isAnalyteReading } from './grouping';
 import { TEMPERATURE_DEPENDENT_ANALYTES } from './labels';
@@ -9,11 +9,13 @@ const VARIANT_PRECEDENCE = [
   'plain',
   'blood',
   'corrected',
+  'possiblyStandard',
   'standard',
   'totalCo2',
   'unspecifiedCo2',
 ];
 const SAMPLE_DEPENDENT_ANALYTES = ['pH', 'pCO2', 'pO2', 'HCO3', 'BE'];
+const AMBIGUOUS_SELECTION = { value: null, reason: 'ambiguous' };
 const CLOCK_TIME = /\d:\d|\s\d{4}$/;
 const WHITESPACE = /\s+/g;
 
@@ -21,17 +23,32 @@ const hasValue = (reading) => reading.value !== null;
 const isCo2Reading = (reading) => reading.variant === 'totalCo2' || reading.variant === 'unspecifiedCo2';
 const getPrecedence = (reading) => VARIANT_PRECEDENCE.indexOf(reading.variant);
 
+// An analyser that prints extracellular base excess also prints bicarbonate, even if that row is unreadable.
+function impliesBicarbonateRow(reading) {
+  const isBicarbonate = reading.quantity === 'HCO3' && !isCo2Reading(reading);
+  return reading.isResultRow && (isBicarbonate || reading.variant === 'extracellular');
+}
+
 /** Returns the facts about the whole text that `buildGas` needs. */
 export function summariseReadings(readings) {
   const samples = readings.filter((reading) => reading.quantity === 'sample');
   const firstResult = readings.find((reading) => isAnalyteReading(reading) && hasValue(reading));
   const hasSampleTitle = samples.length > 0 && samples[0].position < firstResult?.position;
   return {
-    hasBicarbonate: readings.some(
-      (reading) => reading.quantity === 'HCO3' && !isCo2Reading(reading) && reading.isResultRow,
-    ),
+    hasBicarbonate: readings.some(impliesBicarbonateRow),
     defaultSample: hasSampleTitle ? getCommonValue(samples.map((reading) => reading.value)) : null,
   };
+}
+
+// In "pH 7.25, CO2 58", CO2 is probably the partial pressure.
+function rejectUnspecifiedCo2(reading) {
+  if (reading.variant !== 'unspecifiedCo2' || reading.unit !== null) return reading;
+  return { ...reading, quantity: 'pCO2', variant: 'plain', value: null, reason: 'ambiguous' };
+}
+
+function isFromOtherSample({ quantity, sample }, anchor) {
+  if (!sample || !anchor?.sample) return false;
+  return sample !== anchor.sample && SAMPLE_DEPENDENT_ANALYTES.includes(quantity);
 }
 
 function listUsableReadings({ anchor, readings }, { hasBicarbonate }) {
@@ -41,19 +58,17 @@ function listUsableReadings({ anchor, readings }, { hasBicarbonate }) {
   );
   const lacksPco2 = anchor !== null && !results.some((reading) => reading.quantity === 'pCO2');
 
-  return results.flatMap((reading) => {
-    // In "pH 7.25, CO2 58", CO2 is probably the partial pressure.
-    if (reading.variant === 'unspecifiedCo2' && reading.unit === null && lacksPco2) {
-      return [{ ...reading, quantity: 'pCO2', value: null, reason: 'ambiguous' }];
-    }
-    const isOtherSample =
-      Boolean(reading.sample && anchor?.sample) &&
-      reading.sample !== anchor.sample &&
-      SAMPLE_DEPENDENT_ANALYTES.includes(reading.quantity);
-    const isSuperseded =
-      reading.variant === 'corrected' ? hasMeasuredRow : isCo2Reading(reading) && hasBicarbonate;
-    return isOtherSample || isSuperseded ? [] : [reading];
-  });
+  const hasChemistryPanel =
+    anchor === null || results.some(({ quantity }) => quantity === 'Na' || quantity === 'Cl');
+  const isUsableVariant = ({ variant }) => {
+    if (variant === 'corrected') return !hasMeasuredRow;
+    if (variant === 'totalCo2') return hasChemistryPanel && !hasBicarbonate;
+    return variant !== 'unspecifiedCo2' || !hasBicarbonate;
+  };
+
+  return results
+    .map((reading) => (lacksPco2 ? rejectUnspecifiedCo2(reading) : reading))
+    .filter((reading) => !isFromOtherSample(reading, anchor) && isUsableVariant(reading));
 }
 
 /** Returns the reading that supplies an analyte's value, or `{ value: null, reason }`. */
@@ -70,9 +85,16 @@ function selectReading(readings) {
     (reading) => reading.sample !== null && SAMPLE_DEPENDENT_ANALYTES.includes(reading.quantity),
   );
   if (!results.some(hasValue)) return candidates.find((reading) => reading.reason !== null) ?? candidates[0];
-  if (getCommonValue(results.map((reading) => reading.value)) === null)
-    return { value: null, reason: 'ambiguous' };
+  if (getCommonValue(results.map((reading) => reading.value)) === null) return AMBIGUOUS_SELECTION;
   return results.find((reading) => reading.unit !== null) ?? results[0];
+}
+
+function hasUnconfirmedBicarbonate(selections) {
+  const [bicarbonate, pH, pco2] = [selections.get('HCO3'), selections.get('pH'), selections.get('pCO2')];
+  if (bicarbonate?.variant !== 'possiblyStandard' || !bicarbonate.value || !pH?.value || !pco2?.value) {
+    return false;
+  }
+  return !isActualBicarbonate(bicarbonate.value, pH.value, pco2);
 }
 
 // Recognition can lose a minus sign.
@@ -123,7 +145,8 @@ export function buildGas(group, summary) {
   for (const [analyte, readings] of groupBy(listUsableReadings(group, summary), ({ quantity }) => quantity)) {
     selections.set(analyte, selectReading(readings));
   }
-  if (hasReversedBaseExcess(selections)) selections.set('BE', { value: null, reason: 'ambiguous' });
+  if (hasUnconfirmedBicarbonate(selections)) selections.set('HCO3', AMBIGUOUS_SELECTION);
+  if (hasReversedBaseExcess(selections)) selections.set('BE', AMBIGUOUS_SELECTION);
 
   const values = [];
   const skipped = [];

@@ -1,9 +1,9 @@
 import { isWithinHardLimits, parseNumber } from '../gas';
-import { isPlausibleBaseExcess } from './baseExcess';
+import { isPlausibleBaseExcess } from './plausibility';
 import { AMBIGUOUS_CELL, isPhCell, readCell } from './cells';
 import { findLabels } from './labels';
 import { createRow } from './rows';
-import { createTypeTest, isCell, isLabel, isPunctuation } from './tokens';
+import { createTypeTest, isCell, isLabel, isNumber, isPunctuation } from './tokens';
 
 const DEFAULT_ORDER = ['pH', 'pCO2', 'pO2', 'HCO3'];
 const TWO_OR_MORE_DECIMALS = /[.,]\d\d/;
@@ -20,7 +20,9 @@ function skipPadding(tokens, startIndex) {
   return index;
 }
 
-/** Returns the indexes of the tokens that satisfy `isItem` and are joined by slashes, from `startIndex` on. */
+/**
+ * Returns the indexes of the tokens that satisfy `isItem` and are joined by slashes, from `startIndex` on.
+ */
 function findSeriesIndexes(tokens, startIndex, isItem) {
   const indexes = [startIndex];
   for (;;) {
@@ -54,16 +56,18 @@ function isBaseExcessCell(cell, cells) {
   return cell.sign !== 'none' || isPlausibleBaseExcess(baseExcess, pH, bicarbonate);
 }
 
+function canBeBicarbonate(cell) {
+  if (!isNumber(cell) || cell.sign !== 'none' || cell.unitToken?.type === 'percent') return false;
+  return isWithinHardLimits({ analyte: 'HCO3', value: parseNumber(cell.text), unit: 'mmol/L' });
+}
+
 function pairByDefaultOrder(cells) {
+  // Unless bicarbonate is fourth, the third number can be either pO2 or bicarbonate.
+  const isPo2Ambiguous = canBeBicarbonate(cells[2]) && !canBeBicarbonate(cells[3]);
   const pairs = DEFAULT_ORDER.slice(0, cells.length).map((quantity, index) => {
     const cell = cells[index];
-    // Three numbers can end with pO2 or with bicarbonate, and a signed number is a base excess.
-    const canBeBicarbonate =
-      cells.length === 3 &&
-      quantity === 'pO2' &&
-      isWithinHardLimits({ analyte: 'HCO3', value: parseNumber(cell.text), unit: 'mmol/L' });
-    const isSigned = index > 0 && cell.sign !== 'none';
-    return { quantity, cell: canBeBicarbonate || isSigned ? AMBIGUOUS_CELL : cell };
+    const isAmbiguous = (index > 0 && cell.sign !== 'none') || (quantity === 'pO2' && isPo2Ambiguous);
+    return { quantity, cell: isAmbiguous ? AMBIGUOUS_CELL : cell };
   });
   const baseExcessCell = cells.slice(DEFAULT_ORDER.length).find((cell) => isBaseExcessCell(cell, cells));
   if (baseExcessCell) pairs.push({ quantity: 'BE', cell: baseExcessCell });
@@ -81,7 +85,7 @@ function createSeriesRows(pairs, token, neighbours) {
   return pairs.map(({ label, cell }) => {
     const isPressure = label.quantity === 'pCO2' || label.quantity === 'pO2';
     const ownCell = cell.unitToken === pressureToken ? { ...cell, unitToken: null } : cell;
-    const row = createRow({ ...label, qualifiers: [...label.qualifiers] }, token, [ownCell]);
+    const row = createRow(label, token, [ownCell]);
     row.unitToken = (isPressure && pressureToken) || null;
     row.isPaired = true;
     return row;
@@ -89,9 +93,9 @@ function createSeriesRows(pairs, token, neighbours) {
 }
 
 /**
- * Returns a function that reads slash shorthand such as "7.25/30/90/13" from each line in turn, as
- * `{ rows, remainingTokens }`. A legend that includes pH sets the order for all later series; any other legend, such as
- * "Na/K/Cl", applies only to the series directly after it.
+ * Returns a function that reads slash shorthand such as "7.25/30/90/13" from each line in turn, as `{ rows,
+ * remainingTokens }`. A legend that includes pH sets the order for all later series; any other legend, such
+ * as "Na/K/Cl", applies only to the series directly after it.
  */
 export function createShorthandReader(report) {
   let gasLegend = null;

@@ -38,7 +38,11 @@ function continuesRow(lines, index, acceptsCells) {
 
 // Prose that wraps as "a pCO2 of" and "68 mm Hg, and …".
 function continuesSentence(line, nextLine) {
-  return line.tokens.at(-1).type === 'connector' && isNumber(nextLine?.tokens[0]);
+  if (!isNumber(nextLine?.tokens[0])) return false;
+  const lastToken = line.tokens.at(-1);
+  const isProse =
+    nextLine.tokens.slice(1, 3).some((token) => token.text === ',') && nextLine.tokens.some(isLabel);
+  return lastToken.type === 'connector' || (isLabel(lastToken) && isProse);
 }
 
 /** Returns `lines` with each row that is spread over several lines joined into one line. */

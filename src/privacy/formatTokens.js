@@ -17,7 +17,8 @@ const PLAIN_NUMBER = /^\d{1,4}(?:[.,]\d{1,4})?$/;
 const LABEL_CHUNK = /^[a-zà-ÿ(][a-zà-ÿ\d()+,./-]*$/i;
 const WORD = /[a-zà-ÿ\d]+/gi;
 const FLAGS_AND_SEPARATORS = /[\s:=;|*?<>↑↓]+/;
-const TRAILING_PUNCTUATION = /[,.]$/;
+const TRAILING_PUNCTUATION = /[,.(]$/;
+const TRAILING_SIGN = /(?:\+|--?)$/;
 const SIGN = /^[+-]*$/;
 const LEADING_FLAG = /^[\s*↑↓]{0,4}(?:[HL]{1,2}\s)?/;
 
@@ -31,7 +32,10 @@ function isLabelChunk(chunk, hasUnit) {
 
 /** Returns the vocabulary at the end of `textBeforeNumber`: "pH" from "Ola Nordmann pH". */
 function extractLabel(textBeforeNumber, hasUnit) {
-  const chunks = textBeforeNumber.split(FLAGS_AND_SEPARATORS).filter((chunk) => !SIGN.test(chunk));
+  const chunks = textBeforeNumber
+    .replace(TRAILING_SIGN, '')
+    .split(FLAGS_AND_SEPARATORS)
+    .filter((chunk) => !SIGN.test(chunk));
   let label = '';
   for (const chunk of chunks.reverse()) {
     const longerLabel = `${chunk} ${label}`.trim();
@@ -62,8 +66,8 @@ function extractLineTokens(line) {
 }
 
 /**
- * Returns the unique labels and units of the result rows in `text`, as printed. A label is kept only if each of its
- * words is laboratory vocabulary or has the shape of a symbol, because any other word could be a name.
+ * Returns the unique labels and units of the result rows in `text`, as printed. A label is kept only if each
+ * of its words is laboratory vocabulary or has the shape of a symbol, because any other word could be a name.
  */
 export function extractFormatTokens(text) {
   const tokens = normaliseText(text.slice(0, MAX_REPORT_LENGTH))

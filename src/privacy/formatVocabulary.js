@@ -1,4 +1,5 @@
-// Everything that a format report may contain. No entry may be a name, or spell one together with other entries.
+// Everything that a format report may contain. No entry may be a name, or spell one together with
+// other entries.
 
 const TEST_NAME_STEMS = [
   'natr(?:i[ou]m?)?|s[oó]d(?:i[ou]m?|yum)?',
@@ -26,7 +27,9 @@ const TEST_SYMBOLS = [
   'lac|alb|pot|chl|hct|hgb|t?hb|f?(?:co|met|h)hb|t?bil|p50',
 ];
 
-/** A test name in one of several languages, or a compound of such names, with an analyser's prefix and suffix. */
+/**
+ * A test name in one of several languages, or a compound of such names, with an analyser's prefix and suffix.
+ */
 export const TEST_NAME = new RegExp(
   `^(?:(?:ct?|m)?(?:${TEST_NAME_STEMS.join('|')}){1,3}c?|c?(?:${TEST_SYMBOLS.join('|')})2?c?)$`,
   'i',
@@ -34,14 +37,14 @@ export const TEST_NAME = new RegExp(
 
 /** A gas formula with the short affixes that analysers add: "PaCO2", "cHCO3act", "FO2Hb". */
 export const GAS_FORMULA =
-  /^(?:[pscft][aviptc]?|et|aad)?(?:h?c)?[o0][23](?:[a-z]|a[ck]t|art|ven|std?|sat|hb|ct)?$/i;
+  /^(?:[pscft][aviptc]?|et|aad)?(?:c?[o0]2|hc[o0]3)(?:[a-z]|a[ck]t|art|ven|std?|sat|hb|ct)?$/i;
 
 /** A word that qualifies a test name and is kept only as part of one: "cHCO3-(P,st)c", "aB-pH". */
 export const QUALIFIER = /^(?:[abcepstuvi]|[avk]b|st|ox|vt|vv|sp)$/i;
 
 /**
- * An unknown label that cannot be a name or a set of initials: an analyser symbol such as "iZn", or an abbreviation
- * without vowels in mixed case such as "Sdm".
+ * An unknown label that cannot be a name or a set of initials: an analyser symbol such as "iZn", or an
+ * abbreviation without vowels in mixed case such as "Sdm".
  */
 export const SYMBOL_SHAPE =
   /^(?:(?:ct|[cipmnst])[A-Z][a-z]?|[cipmnst]?[B-DF-HJ-NP-TV-XZ][b-df-hj-np-tv-xz]{2,3})$/;

@@ -1,6 +1,6 @@
 import { ANALYTES, getAllowedUnits } from '../../../src/gas';
 import { PARSER_FORMATS } from '../../../src/parsing';
-import { compileLexicon } from '../../../src/parsing/lexicon';
+import { listLexiconEntries } from '../../../src/parsing/lexicon';
 import { readGases } from './readGases';
 
 const RADIOMETER_ROWS = 'pH 7.31\ncNa+ 140';
@@ -21,7 +21,7 @@ test('every unit hint maps to an allowed unit', () => {
 
 test('no lexicon pattern has a capture group', () => {
   const hasCaptureGroup = ({ pattern }) => new RegExp(`${pattern.source}|`).exec('').length > 1;
-  expect(compileLexicon().entries.filter(hasCaptureGroup)).toEqual([]);
+  expect(listLexiconEntries().filter(hasCaptureGroup)).toEqual([]);
 });
 
 test('a format that is switched off loses only its own labels', () => {

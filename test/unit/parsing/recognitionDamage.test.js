@@ -6,6 +6,7 @@ test.each([
   ['pCO02 38 mmHg', { pCO2: '38 mmHg' }],
   ['PGO2 38 mmHg', { pCO2: '38 mmHg' }],
   ['pCO25.10kPa', { pCO2: '5.1 kPa' }],
+  ['pCO2 6.9 t kPa', { pCO2: '6.9 kPa' }],
   ['pO, 11.2 kPa', { pO2: '11.2 kPa' }],
   ['p02 11.2kPa', { pO2: '11.2 kPa' }],
   ['cHCO,(P)c 19.4 mmo1/L', { HCO3: '19.4 mmol/L' }],
@@ -33,6 +34,8 @@ test.each([
   'HCO3 8, 6 mmol/L',
   'pH 7. 25',
   'pH 7',
+  'Lac > 17 0 mmol/L',
+  'BE-0,5-3-3mmol/L',
   'pH 7.5004',
   'cLac 09 mmol/L',
   'cLac .9 mmol/L',
@@ -55,4 +58,12 @@ test('does not mix temperature-corrected and measured rows', () => {
 
 test('leaves base excess blank when pH and bicarbonate show that its minus is lost', () => {
   expect(readGases('pH 7.20\nHCO3 9.5\nBE 17.0')).toEqual([{ pH: 7.2, HCO3: 9.5 }]);
+});
+
+test('skips the repeated rows under a lost patient-temperature heading', () => {
+  expect(readGases('37.0°C\npH 7.31\nPCO2 52\npH 7.28\nPCO2 57')).toEqual([{ pH: 7.31, pCO2: 52 }]);
+});
+
+test("does not replace an analyser's unreadable bicarbonate row with TCO2", () => {
+  expect(readGases('Na 140\nBEecf -2\nXX03 24.0\nTCO2 26')).toEqual([{ Na: 140, BE: -2 }]);
 });

@@ -49,7 +49,7 @@ test.each([
 });
 
 test('separates a value that is joined to its label', () => {
-  expect(extractFormatTokens('pCO23.12kPa\nNa138')).toEqual(['pCO2', 'kPa', 'Na']);
+  expect(extractFormatTokens('pCO23.12kPa\nNa138\nBE-4')).toEqual(['pCO2', 'kPa', 'Na', 'BE']);
 });
 
 test.each([
