@@ -1,5 +1,11 @@
+export const ANALYTE_GROUPS = {
+  acidBase: ['pH', 'pCO2', 'HCO3'],
+  anionGap: ['Na', 'Cl', 'albumin'],
+  other: ['pO2', 'BE', 'K', 'lactate', 'glucose'],
+};
+
 /** Every analyte, in the order of the Review form. */
-export const ANALYTES = ['pH', 'pCO2', 'HCO3', 'Na', 'Cl', 'albumin', 'pO2', 'BE', 'K', 'lactate', 'glucose'];
+export const ANALYTES = Object.values(ANALYTE_GROUPS).flat();
 
 /** How a measurement or a case entered the app. */
 export const ORIGINS = ['type', 'paste', 'scan', 'qr'];

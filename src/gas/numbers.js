@@ -22,3 +22,11 @@ export function formatNumber(value, language, minDecimals = 0) {
   const decimalMark = language === 'nb' ? ',' : '.';
   return (value < 0 ? MINUS_SIGN : '') + integerDigits + (decimals ? decimalMark + decimals : '');
 }
+
+/** Negates a typed number as text, so that a half-typed number keeps its form. */
+export function toggleSign(text) {
+  const normalisedText = text.trim().replace(LEADING_MINUS_VARIANT, '-');
+  return normalisedText.startsWith('-')
+    ? normalisedText.slice(1)
+    : MINUS_SIGN + normalisedText.replace(/^\+/, '');
+}
