@@ -1,0 +1,2 @@
+export { createCollectorClient } from './collectorClient';
+export { createDeviceServices } from './deviceServices';
