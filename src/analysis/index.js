@@ -4,7 +4,7 @@ export { computeExpectedRange } from './expectedResponse';
 export { hasFinding, hasFirmFinding } from './findings';
 export { interpret } from './interpret';
 export { hasAcidoticLactate } from './lactate';
-export { LIMITS } from './limits';
+export { LIMITS, LIMITS_BY_STEP } from './limits';
 export { findAbsentInputs } from './missing';
 export * from './processes';
 export { SOURCES } from './sources';

@@ -1,4 +1,4 @@
-import { LIMITS, SOURCES } from '../analysis';
+import { LIMITS, LIMITS_BY_STEP, SOURCES } from '../analysis';
 import { getI18n } from '../i18n';
 import { createContext } from './context';
 
@@ -43,7 +43,10 @@ export function summariseCitations(citations, { t }) {
 
 export function describeAllLimits(preferences) {
   const context = createContext(preferences);
-  return Object.keys(LIMITS).map((limitId) => describeLimit(limitId, context));
+  return Object.entries(LIMITS_BY_STEP).map(([stepKey, limits]) => ({
+    title: context.t(`${stepKey}.title`),
+    limits: Object.keys(limits).map((limitId) => describeLimit(limitId, context)),
+  }));
 }
 
 export function describeSource(sourceId, language) {

@@ -6,12 +6,14 @@ import { describeHeadline } from './headline';
 import { describeInput } from './inputs';
 import { describeBlockedSteps, describeMissingItems } from './missing';
 import { describeOtherValues } from './otherValues';
+import { convertToDisplayUnit } from './quantities';
 import { describeSampleWarning } from './sampleWarning';
 import { explainAnionGap } from './steps/anionGap';
 import { explainCompensation } from './steps/compensation';
 import { explainDelta } from './steps/delta';
 import { explainDifferentials } from './steps/differentials';
 import { explainPrimary } from './steps/primary';
+import { summariseValues } from './valueSummary';
 
 const STEP_EXPLAINERS = [
   explainPrimary,
@@ -54,6 +56,10 @@ export function explainCase({ values, fio2 = null, sample = null }, preferences)
     possibleLine,
     headlineNotes: listHeadlineNotes(interpretation, context),
     primary: interpretation.primary,
+    valueSummary: summariseValues(
+      values.map((measurement) => ({ ...measurement, ...convertToDisplayUnit(measurement, preferences) })),
+      preferences.language,
+    ),
     enteredValues: listEnteredValues(interpretation, context),
     sampleWarning: describeSampleWarning(sample, preferences.language),
     consistencyWarning: describeConsistencyWarning(interpretation, preferences),

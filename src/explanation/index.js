@@ -6,3 +6,4 @@ export { describeMeasurement, formatQuantity } from './quantities';
 export { describeSampleWarning } from './sampleWarning';
 export { createSelfCheck } from './selfCheck';
 export { convertFormulaToSpeech } from './speech';
+export { summariseValues } from './valueSummary';

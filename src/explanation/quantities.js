@@ -22,7 +22,7 @@ function convertForDisplay(analyte, canonicalValue, unit, decimals = CONVERTED_D
 }
 
 export function formatQuantity(value, unit, language, minDecimals = MIN_DECIMALS[unit]) {
-  return `${formatNumber(value, language, minDecimals)} ${unit}`.trim();
+  return `${formatNumber(value, language, minDecimals)} ${unit ?? ''}`.trim();
 }
 
 function formatSpan({ min, max }, unit, language) {

@@ -24,7 +24,13 @@ export function createStep(key, { limitIds = [], calculations = [], ...fields },
     calculations,
     limits: limitIds.map((limitId) => describeLimit(limitId, context)),
   };
-  const citedItems = [...calculations, ...step.limits, ...step.tables.flatMap((table) => table.causes)];
+  const citedNotes = step.notes.filter((note) => note.citation);
+  const citedItems = [
+    ...citedNotes,
+    ...calculations,
+    ...step.limits,
+    ...step.tables.flatMap((table) => table.causes),
+  ];
   return {
     ...step,
     key,

@@ -1,1 +1,30 @@
-export default {};
+export default {
+  size: 'Series of {{size}} gases',
+  charts: 'Course',
+  chartHint: 'The gases are numbered in time order and evenly spaced. Tap a point to open its analysis.',
+  measuredGap: 'Measured anion gap',
+  noPoints: 'None of these gases has this value.',
+  point: 'Gas {{number}}: {{name}} {{value}}',
+  timeline: 'How the main finding changes',
+  unchanged: 'The main finding is the same throughout.',
+  members: 'Gases in time order',
+  addGas: 'Add a gas',
+  typeNewGas: 'Type a new gas',
+  noSingleGases:
+    'Every saved gas is already in a series. Type a new one, or scan or paste it from the case list.',
+  full: 'This series is full: it holds at most {{max}} gases.',
+  ended: 'This series has ended. Its gases are in the case list.',
+  saveLabel: 'Save label',
+  choose: {
+    existing: 'Join a series',
+    new: 'Start a series with another gas',
+    empty: 'A series needs at least two gases. Add another from the case list, then come back.',
+  },
+  remove: {
+    button: 'Remove {{label}} from the series',
+    title: 'Remove “{{label}}” from the series?',
+    keepsGas: 'The gas is kept in the case list.',
+    endsSeries: 'With one gas left the series ends. Both gases are kept in the case list.',
+    action: 'Remove',
+  },
+};

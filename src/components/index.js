@@ -1,0 +1,28 @@
+// CameraPreview is imported by path, so that expo-camera loads only with the screens that use it.
+export { Calculation } from './analysis/Calculation';
+export { RemarkList } from './analysis/CitedBlock';
+export { RangeBar } from './analysis/RangeBar';
+export { StepCard } from './analysis/StepCard';
+export { ValueLine, ValueLines } from './analysis/ValueLine';
+export { ConsistencyWarning, SampleWarning } from './analysis/Warnings';
+export { Button, IconButton } from './Button';
+export { NoValuesNotice } from './capture/NoValuesNotice';
+export { TypeInsteadButton } from './capture/TypeInsteadButton';
+export { Card, CardSection } from './Card';
+export { CaseListItem, SeriesListItem } from './CaseListItem';
+export { DestructiveActionDialog, Dialog } from './Dialog';
+export { Icon, ICON_FONT } from './Icon';
+export { FieldError, Input } from './Input';
+export { LabelField } from './LabelField';
+export { LanguageAndUnitsCard } from './LanguageAndUnitsCard';
+export { Column, Row } from './Layout';
+export { ListItem } from './ListItem';
+export { HeaderLogo, Logo } from './Logo';
+export { Notice } from './Notice';
+export { NumberCircle } from './NumberCircle';
+export { PrivacyCard } from './PrivacyCard';
+export { Progress } from './Progress';
+export { ScreenFrame } from './ScreenFrame';
+export { Touchable } from './Touchable';
+export { Heading, Typography } from './Typography';
+export { withStoredCase } from './withStoredCase';
