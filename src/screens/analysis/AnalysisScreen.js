@@ -1,0 +1,51 @@
+import { useDeferredValue } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  ConsistencyWarning,
+  SampleWarning,
+  ScreenFrame,
+  StepCard,
+  Typography,
+  withStoredCase,
+} from '../../components';
+import { ROUTE_NAMES } from '../../constants';
+import { useAnalysisResult } from '../../hooks';
+import { AnalysisActions } from './components/AnalysisActions';
+import { HeadlineCard } from './components/HeadlineCard';
+import { MissingValuesCard } from './components/MissingValuesCard';
+import { OtherValuesCard } from './components/OtherValuesCard';
+
+function DetailCards({ steps, otherValues }) {
+  const { t } = useTranslation();
+  // False on the first render, so that the headline is drawn without waiting for these cards.
+  const isRendered = useDeferredValue(true, false);
+  if (!isRendered) return null;
+  return (
+    <>
+      {steps.map((step) => (
+        <StepCard key={step.key} step={step} />
+      ))}
+      {otherValues && <OtherValuesCard {...otherValues} />}
+      <Typography variant="small" tone="muted">
+        {t('analysis.scope')} {t('common.teachingOnly')}
+      </Typography>
+    </>
+  );
+}
+
+export const AnalysisScreen = withStoredCase(function AnalysisScreen({ gasCase, navigation }) {
+  const result = useAnalysisResult(gasCase);
+  const editAnalyte = (analyte) =>
+    navigation.navigate(ROUTE_NAMES.review, { caseId: gasCase.id, focusedAnalyte: analyte });
+  return (
+    <ScreenFrame title={gasCase.label} footer={<AnalysisActions gasCase={gasCase} />}>
+      <HeadlineCard {...result} />
+      {result.consistencyWarning && <ConsistencyWarning {...result.consistencyWarning} />}
+      {result.sampleWarning && <SampleWarning {...result.sampleWarning} />}
+      {result.missingTitle && (
+        <MissingValuesCard title={result.missingTitle} items={result.missing} onSelect={editAnalyte} />
+      )}
+      <DetailCards {...result} />
+    </ScreenFrame>
+  );
+});

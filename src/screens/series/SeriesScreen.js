@@ -1,0 +1,63 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Card, Notice, ScreenFrame, Typography } from '../../components';
+import { ROUTE_NAMES } from '../../constants';
+import { describeSeries } from '../../explanation/series';
+import { useCaseGroups, usePreferences } from '../../hooks';
+import { SERIES_SIZE } from '../../store';
+import { HeadlineTimeline } from './components/HeadlineTimeline';
+import { SeriesLabelCard } from './components/SeriesLabelCard';
+import { SeriesMembers } from './components/SeriesMembers';
+import { TrendChart } from './components/TrendChart';
+
+function SeriesView({ series, navigation }) {
+  const { t } = useTranslation();
+  const preferences = usePreferences();
+  const { charts, timeline } = useMemo(
+    () => describeSeries(series.cases, preferences),
+    [series, preferences],
+  );
+  const openAnalysis = (caseIndex) =>
+    navigation.navigate(ROUTE_NAMES.analysis, { caseId: series.cases[caseIndex].id });
+
+  const footer =
+    series.cases.length >= SERIES_SIZE.max ? (
+      <Typography tone="muted">{t('series.full', SERIES_SIZE)}</Typography>
+    ) : (
+      <Button
+        grows
+        testID="add-gas"
+        variant="primary"
+        icon="add"
+        label={t('series.addGas')}
+        onPress={() => navigation.navigate(ROUTE_NAMES.addGas, { seriesId: series.id })}
+      />
+    );
+
+  return (
+    <ScreenFrame title={series.label} footer={footer}>
+      <Card title={t('series.charts')} icon="analytics-outline">
+        <Typography variant="small" tone="muted">
+          {t('series.chartHint')}
+        </Typography>
+        {charts.map((chart) => (
+          <TrendChart key={chart.key} chart={chart} caseCount={series.cases.length} onSelect={openAnalysis} />
+        ))}
+      </Card>
+      <HeadlineTimeline entries={timeline} />
+      <SeriesMembers series={series} onSelect={openAnalysis} />
+      <SeriesLabelCard series={series} />
+    </ScreenFrame>
+  );
+}
+
+export default function SeriesScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const series = useCaseGroups().series.find(({ id }) => id === route.params.seriesId);
+  if (series) return <SeriesView key={series.id} series={series} navigation={navigation} />;
+  return (
+    <ScreenFrame title={t('common.appName')}>
+      <Notice text={t('series.ended')} />
+    </ScreenFrame>
+  );
+}
