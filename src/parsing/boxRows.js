@@ -172,7 +172,7 @@ function joinRowsAtTilt(boxes, tilt) {
 }
 
 /**
- * Joins recognised boxes into rows of text in reading order, whatever the tilt of the page.
+ * Joins recognised boxes into rows of text in reading order, undoing quarter turns and tilt.
  *
  * Across a wide gap, a wrong tilt can align each label with the next row's value. A row is therefore
  * returned only if every plausible tilt produces it.

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { joinBoxesIntoRows } from '../../../src/parsing/boxRows';
 import { layOutCells, SLIP_LINES, SLIP_ROWS } from '../../support/pageLayout';
 

@@ -10,7 +10,8 @@ const UPRIGHT_CONFIDENCE = 0.92;
 // Analysers print dots for "no result". The cell stays in its row, so the next one is not taken as the value.
 const UNREADABLE_TEXT = '.....';
 
-const NUMERIC_CELL_PATTERN = /^[^a-z]?\s?[\d.,]+$/i;
+// One number with an optional sign or flag before it and an optional unit after it.
+const NUMERIC_CELL_PATTERN = /^[^a-z]?\s?[\d.,]+\s?([a-z%]\S*)?$/i;
 const FULL_WIDTH_PATTERN = /[\uff01-\uff5e]/g;
 // The dictionary's dashes, and the Chinese numeral one.
 const DASH_PATTERN = /[\u2014\u2500\u4e00]/g;
@@ -22,7 +23,10 @@ function normaliseText(text) {
     .trim();
 }
 
-const extractNumberText = (text) => text.replaceAll(',', '.').replace(/[^\d.<>-]/g, '');
+function extractNumberText(text) {
+  const [textBeforeUnit] = text.split(/[a-z%]/i);
+  return textBeforeUnit.replaceAll(',', '.').replace(/[^\d.<>-]/g, '');
+}
 
 async function readCrop(recognition, image, region, crop) {
   // One box a call, because the library pads every crop of a call to the width of the widest.

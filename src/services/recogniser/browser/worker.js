@@ -3,9 +3,10 @@ import { decodeImage } from './decodeImage';
 import { loadModels } from './loadModels';
 import { readTextBoxes } from './readTextBoxes';
 
-const modelsPromise = loadModels();
-// Raises the worker's error event, on which the page discards this worker.
-modelsPromise.catch((error) => self.reportError(error));
+// A failed load raises the worker's error event, on which the page rejects its scans and discards the worker.
+const modelsPromise = new Promise((resolve) =>
+  loadModels().then(resolve, (error) => self.reportError(error)),
+);
 
 self.onmessage = async ({ data: { imageUri }, ports: [port] }) => {
   const abortController = new AbortController();
