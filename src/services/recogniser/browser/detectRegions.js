@@ -1,7 +1,7 @@
 import { createRegions } from './regions';
 
 // The long side, in pixels, that the image is scaled to. Detection time grows with its square.
-const STANDARD_SIDE_LENGTH = 960;
+const STANDARD_SIDE_LENGTH = 768;
 const FINE_PRINT_SIDE_LENGTH = 1760;
 // In pixels at the standard scale. Below this, outlines cut off signs and merge adjacent rows.
 const MIN_REGION_HEIGHT = 16;
