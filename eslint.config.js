@@ -47,7 +47,7 @@ const RESTRICTED_IMPORTS = [
 module.exports = defineConfig([
   { ignores: ['dist', '.build', '**/public', '**/.expo', 'android', 'ios'] },
   expoConfig,
-  { rules: { 'import/no-restricted-paths': ['error', { zones: IMPORT_ZONES }] } },
+  { rules: { 'import/named': 'error', 'import/no-restricted-paths': ['error', { zones: IMPORT_ZONES }] } },
   {
     files: ['src/**', 'App.js', 'index.js'],
     rules: {

@@ -70,6 +70,7 @@ export const LIMITS_BY_STEP = {
 
   delta: {
     deltaFormula: { sourceIds: ['rastegar2007'] },
+    deltaBaselines: { isConvention: true, sourceIds: ['wrenn1990'] },
     deltaBands: {
       bothKindsFrom: 0.4,
       highGapFrom: 0.8,

@@ -5,7 +5,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { CONTENT_MAX_WIDTH, PAGE_PADDING } from '../constants';
 import { usePalette } from '../hooks';
 import { IconButton } from './Button';
-import { FormScrollView } from './FormScrollView';
+import { BodyScrollView } from './BodyScrollView';
 import { Row } from './Layout';
 import { StorageNotices } from './StorageNotices';
 import { Heading } from './Typography';
@@ -20,7 +20,16 @@ function BackButton() {
  * A screen's header, scrolling body and fixed footer. `leading` replaces the back button.
  * With `list` (FlatList props) the body is virtualised, and `children` come before its rows.
  */
-export function ScreenFrame({ title, leading = <BackButton />, actions, footer, list, children }) {
+export function ScreenFrame({
+  title,
+  leading = <BackButton />,
+  actions,
+  subheader,
+  footer,
+  list,
+  scrollRef,
+  children,
+}) {
   const palette = usePalette();
   const barColours = { backgroundColor: palette.surface, borderColor: palette.outline };
   return (
@@ -34,6 +43,7 @@ export function ScreenFrame({ title, leading = <BackButton />, actions, footer, 
             </Heading>
             {actions}
           </Row>
+          {subheader && <View style={styles.centred}>{subheader}</View>}
         </View>
         <StorageNotices />
         <View style={[styles.fill, { backgroundColor: palette.page }]}>
@@ -47,7 +57,9 @@ export function ScreenFrame({ title, leading = <BackButton />, actions, footer, 
               {...list}
             />
           ) : (
-            <FormScrollView contentStyle={[styles.centred, styles.body]}>{children}</FormScrollView>
+            <BodyScrollView ref={scrollRef} contentStyle={[styles.centred, styles.body]}>
+              {children}
+            </BodyScrollView>
           )}
         </View>
         {footer && (

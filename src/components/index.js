@@ -23,6 +23,8 @@ export { NumberCircle } from './NumberCircle';
 export { PrivacyCard } from './PrivacyCard';
 export { Progress } from './Progress';
 export { ScreenFrame } from './ScreenFrame';
+export { SettingPicker } from './SettingPicker';
+export { StepTrack } from './StepTrack';
 export { Touchable } from './Touchable';
 export { Heading, Typography } from './Typography';
 export { withStoredCase } from './withStoredCase';

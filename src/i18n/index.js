@@ -1,2 +1,2 @@
-export { formatDateTime, formatShortDate, formatTime } from './dates';
+export { formatDateTime } from './dates';
 export { getI18n, LANGUAGES } from './instances';

@@ -17,9 +17,11 @@ export const SCREEN_COMPONENTS = {
   [ROUTE_NAMES.settings]: screens.PreferencesScreen,
   [ROUTE_NAMES.limits]: screens.LimitsScreen,
   [ROUTE_NAMES.sentEvents]: screens.SentEventsScreen,
-  [ROUTE_NAMES.scan]: lazy(() => import('../screens/scan/ScanScreen')),
+  [ROUTE_NAMES.scan]: lazy(async () => ({ default: (await import('../screens/cameraScreens')).ScanScreen })),
   [ROUTE_NAMES.series]: lazy(() => import('../screens/series/SeriesScreen')),
   [ROUTE_NAMES.qrDisplay]: lazy(() => import('../screens/qrDisplay/QrDisplayScreen')),
-  [ROUTE_NAMES.qrScan]: lazy(() => import('../screens/qrScan/QrScanScreen')),
+  [ROUTE_NAMES.qrScan]: lazy(async () => ({
+    default: (await import('../screens/cameraScreens')).QrScanScreen,
+  })),
   [ROUTE_NAMES.slides]: lazy(() => import('../screens/slides/SlidesScreen')),
 };

@@ -1,20 +1,21 @@
-import { create as createHttpClient } from 'axios';
-
 const REQUEST_TIMEOUT_MS = 5000;
 const ALLOWED_URL = /^(https:\/\/[^\s/]+|http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?)(\/\S*)?$/;
 
 /** The app's only network client. It sends nothing unless `baseUrl` is https, or http on loopback. */
 export function createCollectorClient(baseUrl = '') {
   const isConfigured = ALLOWED_URL.test(baseUrl);
-  const httpClient = createHttpClient({
-    baseURL: baseUrl,
-    timeout: REQUEST_TIMEOUT_MS,
-    withCredentials: false,
-  });
 
   async function sendRequest(method, url, data) {
     if (!isConfigured) throw new Error(`baseUrl "${baseUrl}" is not an allowed collector URL`);
-    const response = await httpClient.request({ method, url, data });
+    const { default: axios } = await import('axios');
+    const response = await axios.request({
+      baseURL: baseUrl,
+      timeout: REQUEST_TIMEOUT_MS,
+      withCredentials: false,
+      method,
+      url,
+      data,
+    });
     return response.data;
   }
 

@@ -1,16 +1,14 @@
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
-import { modelName, osVersion } from 'expo-device';
 import { getLocales } from 'expo-localization';
 import { Platform } from 'react-native';
 
 export const device = {
   createId: randomUUID,
   getLanguageCode: () => getLocales()[0].languageCode,
-  getInfo: () => ({
-    platform: Platform.OS,
-    osVersion,
-    model: modelName,
-    appVersion: Constants.expoConfig.version,
-  }),
+  getAppVersion: () => Constants.expoConfig.version,
+  async getInfo() {
+    const { modelName, osVersion } = await import('expo-device');
+    return { platform: Platform.OS, osVersion, model: modelName, appVersion: device.getAppVersion() };
+  },
 };

@@ -41,13 +41,19 @@ export function createActivityStore({ collector, connectivity, device }, setting
       const { queue } = get();
       clearTimeout(flushTimer);
       set({ queue: [] });
-      if (queue.length === 0 || !(await connectivity.isConnected()) || !isEnabled()) return;
-      const batch = createEventBatch(
-        { ...device.getInfo(), installId: settingsStore.getState().installId },
-        queue,
-      );
-      set({ sentBatches: [batch, ...get().sentBatches].slice(0, MAX_SENT_BATCH_COUNT) });
-      await collector.sendEvents(batch).catch(() => {});
+      if (queue.length === 0) return;
+      try {
+        const [isConnected, deviceInfo] = await Promise.all([connectivity.isConnected(), device.getInfo()]);
+        if (!isConnected || !isEnabled()) return;
+        const batch = createEventBatch(
+          { ...deviceInfo, installId: settingsStore.getState().installId },
+          queue,
+        );
+        set({ sentBatches: [batch, ...get().sentBatches].slice(0, MAX_SENT_BATCH_COUNT) });
+        await collector.sendEvents(batch);
+      } catch {
+        // Activity is never retried and never shown as an error.
+      }
     },
 
     clearEvents() {

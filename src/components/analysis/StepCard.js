@@ -54,12 +54,13 @@ function Cautions({ title, cautions }) {
   );
 }
 
-export function StepCard({ step }) {
+export function StepCard({ ref, step }) {
   const { t } = useTranslation();
   const palette = usePalette();
   const inputs = Object.values(step.inputs);
   return (
     <Card
+      ref={ref}
       testID={`step-${step.key}`}
       title={t('analysis.stepTitle', { number: step.number, title: step.title })}
       icon={STEP_ICONS[step.key]}

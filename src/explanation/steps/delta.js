@@ -98,11 +98,12 @@ export function explainDelta({ values, steps: { anionGap, delta } }, context) {
       notes: listNotes(delta, anionGap, context),
       calculations: describeCalculations(values, anionGap, delta, context),
       bar: usesBands ? createRatioBar(ratio, context) : null,
-      limitIds: [ratio === null ? 'deltaFormula' : 'deltaBands', addsAlkalosis && 'deltaGap'].filter(Boolean),
-      cautions: [
-        createRemark(t('delta.cautions.variable'), ['kraut2007']),
-        createRemark(t('delta.cautions.baselines')),
-      ],
+      limitIds: [
+        ratio === null ? 'deltaFormula' : 'deltaBands',
+        addsAlkalosis && 'deltaGap',
+        'deltaBaselines',
+      ].filter(Boolean),
+      cautions: [createRemark(t('delta.cautions.variable'), ['kraut2007'])],
     },
     context,
   );

@@ -8,7 +8,7 @@ export default {
   notEntered: 'not entered',
   level: { low: 'Low', normal: 'In range', high: 'High' },
   sections: { inputs: 'Values', calculations: 'Working', limits: 'Limits' },
-  moreAbout: 'More about: {{title}}',
+  goToStep: 'Go to step {{number}}',
   actions: {
     edit: 'Edit values',
     addToSeries: 'Add to series',

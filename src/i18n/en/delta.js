@@ -59,7 +59,5 @@ export default {
   },
   cautions: {
     variable: 'The ratio varies too much to be used alone.',
-    baselines:
-      'The sum assumes that the gap started at {{limits.anionGap.normal}} and HCO₃⁻ at {{limits.baseline.HCO3}}. A person’s own usual values may differ.',
   },
 };

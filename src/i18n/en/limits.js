@@ -36,6 +36,8 @@ export default {
   gapWithPotassium:
     'Potassium is left out of the gap. Local ranges differ, and many Norwegian printouts include it, which gives about {{limits.gapWithPotassium.increase}} more.',
   deltaFormula: 'The delta ratio is the rise in the gap divided by the fall in HCO₃⁻.',
+  deltaBaselines:
+    'The gap is taken to have started at {{limits.anionGap.normal}} and HCO₃⁻ at {{limits.baseline.HCO3}}. A person’s own usual values may differ.',
   deltaBands:
     'Delta ratio under {{limits.deltaBands.bothKindsFrom}}: mainly normal-gap acidosis. {{limits.deltaBands.bothKindsFrom}} to under {{limits.deltaBands.highGapFrom}}: both kinds. {{limits.deltaBands.highGapFrom}} to {{limits.deltaBands.highGapTo}}: high-gap alone. Over {{limits.deltaBands.highGapTo}}: metabolic alkalosis as well.',
   deltaGap:

@@ -7,8 +7,8 @@ export default {
   verdict: { unexplained: 'Indeterminate', noneAbnormal: 'No disturbance seen at this step' },
   rule: {
     label: 'Compare with the reference ranges',
-    low: 'Acidaemia is explained by pCO₂ > {{limits.pCO2.max}} or HCO₃⁻ < {{limits.HCO3.min}}',
-    high: 'Alkalaemia is explained by pCO₂ < {{limits.pCO2.min}} or HCO₃⁻ > {{limits.HCO3.max}}',
+    low: 'Acidaemia is explained by pCO₂ > {{limits.pCO2.max}} mmHg or HCO₃⁻ < {{limits.HCO3.min}}',
+    high: 'Alkalaemia is explained by pCO₂ < {{limits.pCO2.min}} mmHg or HCO₃⁻ > {{limits.HCO3.max}}',
     normal: 'Acidaemia is pH < {{limits.pH.min}} and alkalaemia is pH > {{limits.pH.max}}',
   },
   shiftUp: { label: 'Shift in {{symbol}}', formula: '({{symbol}} − {{baseline}}) / {{baseline}} × 100' },

@@ -3,7 +3,6 @@ export default {
   introduction:
     'Every limit and formula that Trinn uses. Tap a source to see what it supports. No clinician has reviewed the content, and your laboratory’s ranges may differ.',
   dialogTitle: 'Sources',
-  linkLabel: 'Source: {{citation}}',
   supportsHeading: 'What it supports',
   secondHand: 'Seen partly through other works that cite it; not yet checked in full against the original.',
   convention: 'teaching convention',
@@ -22,6 +21,7 @@ export default {
     anionGap: '8–16 on a revision site, and 3–11 in a Norwegian laboratory guide',
     gapMargin: 'the normal gap depends on the method and the person',
     gapWithPotassium: '6–17 or 10–16 with potassium',
+    deltaBaselines: 'baselines of 15 and 25',
     deltaBands: 'a delta gap beyond ± 6 suggests a second metabolic process',
     lacticAcidosis: 'lactic acidosis is a lactate above 4 mmol/L',
     consistency: 'analysers calculate HCO₃⁻ from pH and pCO₂',
@@ -38,7 +38,7 @@ export default {
     byrne2014:
       'Venous pH is about 0.03 lower than arterial, the pCO₂ difference varies widely, and pO₂ compares poorly.',
     'cicm-ranges':
-      'pCO₂ 35–45 mmHg (printed there as 4.6–6.0 kPa); K⁺ 3.5–5.0, Cl⁻ 95–105 and glucose 3.5–6.0 mmol/L.',
+      'pH 7.35–7.45; pCO₂ 35–45 mmHg (printed there as 4.6–6.0 kPa); HCO₃⁻ 22–26, K⁺ 3.5–5.0, Cl⁻ 95–105 and glucose 3.5–6.0 mmol/L.',
     'cmdt-alkalosis':
       'Metabolic alkalosis is split by urine chloride at 20 mmol/L. Recent diuretics make the value unreliable.',
     'emmett-lactate':

@@ -8,7 +8,7 @@ export default {
   notEntered: 'ikke oppgitt',
   level: { low: 'Lav', normal: 'Innenfor', high: 'Høy' },
   sections: { inputs: 'Verdier', calculations: 'Utregning', limits: 'Grenser' },
-  moreAbout: 'Mer om: {{title}}',
+  goToStep: 'Gå til trinn {{number}}',
   actions: {
     edit: 'Endre verdier',
     addToSeries: 'Legg i serie',

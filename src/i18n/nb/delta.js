@@ -59,7 +59,5 @@ export default {
   },
   cautions: {
     variable: 'Ratioen varierer for mye til å brukes alene.',
-    baselines:
-      'Regnestykket forutsetter at gapet startet på {{limits.anionGap.normal}} og HCO₃⁻ på {{limits.baseline.HCO3}}. Den enkeltes vanlige verdier kan være annerledes.',
   },
 };

@@ -36,6 +36,8 @@ export default {
   gapWithPotassium:
     'Kalium er ikke tatt med i gapet. Lokale referanseområder varierer, og mange norske utskrifter tar det med, noe som gir omtrent {{limits.gapWithPotassium.increase}} mer.',
   deltaFormula: 'Delta-ratio er økningen i gapet delt på fallet i HCO₃⁻.',
+  deltaBaselines:
+    'Det forutsettes at gapet startet på {{limits.anionGap.normal}} og HCO₃⁻ på {{limits.baseline.HCO3}}. Den enkeltes vanlige verdier kan være annerledes.',
   deltaBands:
     'Delta-ratio under {{limits.deltaBands.bothKindsFrom}}: mest acidose med normalt gap. {{limits.deltaBands.bothKindsFrom}} til under {{limits.deltaBands.highGapFrom}}: begge typer. {{limits.deltaBands.highGapFrom}} til {{limits.deltaBands.highGapTo}}: bare økt gap. Over {{limits.deltaBands.highGapTo}}: metabolsk alkalose i tillegg.',
   deltaGap:

@@ -7,8 +7,8 @@ export default {
   verdict: { unexplained: 'Kan ikke fastslås', noneAbnormal: 'Ingen forstyrrelse på dette trinnet' },
   rule: {
     label: 'Sammenlign med referanseområdene',
-    low: 'Acidemi forklares av pCO₂ > {{limits.pCO2.max}} eller HCO₃⁻ < {{limits.HCO3.min}}',
-    high: 'Alkalemi forklares av pCO₂ < {{limits.pCO2.min}} eller HCO₃⁻ > {{limits.HCO3.max}}',
+    low: 'Acidemi forklares av pCO₂ > {{limits.pCO2.max}} mmHg eller HCO₃⁻ < {{limits.HCO3.min}}',
+    high: 'Alkalemi forklares av pCO₂ < {{limits.pCO2.min}} mmHg eller HCO₃⁻ > {{limits.HCO3.max}}',
     normal: 'Acidemi er pH < {{limits.pH.min}}, og alkalemi er pH > {{limits.pH.max}}',
   },
   shiftUp: { label: 'Forskyvning i {{symbol}}', formula: '({{symbol}} − {{baseline}}) / {{baseline}} × 100' },

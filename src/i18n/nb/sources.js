@@ -3,7 +3,6 @@ export default {
   introduction:
     'Alle grenser og formler som Trinn bruker. Trykk på en kilde for å se hva den støtter. Innholdet er ikke gjennomgått av klinikere, og laboratoriet ditt kan ha andre referanseområder.',
   dialogTitle: 'Kilder',
-  linkLabel: 'Kilde: {{citation}}',
   supportsHeading: 'Hva den støtter',
   secondHand: 'Delvis sett gjennom andre verk som siterer den; ennå ikke fullt kontrollert mot originalen.',
   convention: 'undervisningskonvensjon',
@@ -22,6 +21,7 @@ export default {
     anionGap: '8–16 på et nettsted for eksamenslesing og 3–11 i en norsk laboratorieveileder',
     gapMargin: 'normalt gap avhenger av metoden og personen',
     gapWithPotassium: '6–17 eller 10–16 med kalium',
+    deltaBaselines: 'utgangsverdier på 15 og 25',
     deltaBands: 'et delta-gap utenfor ± 6 taler for en metabolsk tilleggsforstyrrelse',
     lacticAcidosis: 'laktacidose er laktat over 4 mmol/L',
     consistency: 'apparatene beregner HCO₃⁻ fra pH og pCO₂',
@@ -38,7 +38,7 @@ export default {
     byrne2014:
       'Venøs pH er omtrent 0,03 lavere enn arteriell, forskjellen i pCO₂ varierer mye, og pO₂ samsvarer dårlig.',
     'cicm-ranges':
-      'pCO₂ 35–45 mmHg (der oppgitt som 4,6–6,0 kPa); K⁺ 3,5–5,0, Cl⁻ 95–105 og glukose 3,5–6,0 mmol/L.',
+      'pH 7,35–7,45; pCO₂ 35–45 mmHg (der oppgitt som 4,6–6,0 kPa); HCO₃⁻ 22–26, K⁺ 3,5–5,0, Cl⁻ 95–105 og glukose 3,5–6,0 mmol/L.',
     'cmdt-alkalosis':
       'Metabolsk alkalose deles etter u-klorid ved 20 mmol/L. Nylig bruk av diuretika gjør verdien upålitelig.',
     'emmett-lactate':

@@ -1,4 +1,4 @@
-import { useDeferredValue } from 'react';
+import { useDeferredValue, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   ConsistencyWarning,
@@ -14,8 +14,9 @@ import { AnalysisActions } from './components/AnalysisActions';
 import { HeadlineCard } from './components/HeadlineCard';
 import { MissingValuesCard } from './components/MissingValuesCard';
 import { OtherValuesCard } from './components/OtherValuesCard';
+import { StepShortcuts } from './components/StepShortcuts';
 
-function DetailCards({ steps, otherValues }) {
+function DetailCards({ steps, otherValues, onCardMount }) {
   const { t } = useTranslation();
   // False on the first render, so that the headline is drawn without waiting for these cards.
   const isRendered = useDeferredValue(true, false);
@@ -23,7 +24,7 @@ function DetailCards({ steps, otherValues }) {
   return (
     <>
       {steps.map((step) => (
-        <StepCard key={step.key} step={step} />
+        <StepCard key={step.key} step={step} ref={(card) => onCardMount(step.key, card)} />
       ))}
       {otherValues && <OtherValuesCard {...otherValues} />}
       <Typography variant="small" tone="muted">
@@ -35,17 +36,30 @@ function DetailCards({ steps, otherValues }) {
 
 export const AnalysisScreen = withStoredCase(function AnalysisScreen({ gasCase, navigation }) {
   const result = useAnalysisResult(gasCase);
+  const scrollRef = useRef(null);
+  const cardsRef = useRef({});
+
+  function registerCard(stepKey, card) {
+    cardsRef.current[stepKey] = card;
+  }
+
+  const scrollToStep = (stepKey) => scrollRef.current.scrollToView(cardsRef.current[stepKey]);
   const editAnalyte = (analyte) =>
     navigation.navigate(ROUTE_NAMES.review, { caseId: gasCase.id, focusedAnalyte: analyte });
   return (
-    <ScreenFrame title={gasCase.label} footer={<AnalysisActions gasCase={gasCase} />}>
+    <ScreenFrame
+      title={gasCase.label}
+      scrollRef={scrollRef}
+      subheader={<StepShortcuts steps={result.steps} onSelect={scrollToStep} />}
+      footer={<AnalysisActions gasCase={gasCase} />}
+    >
       <HeadlineCard {...result} />
       {result.consistencyWarning && <ConsistencyWarning {...result.consistencyWarning} />}
       {result.sampleWarning && <SampleWarning {...result.sampleWarning} />}
       {result.missingTitle && (
         <MissingValuesCard title={result.missingTitle} items={result.missing} onSelect={editAnalyte} />
       )}
-      <DetailCards {...result} />
+      <DetailCards {...result} onCardMount={registerCard} />
     </ScreenFrame>
   );
 });

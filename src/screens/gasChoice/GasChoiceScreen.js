@@ -11,6 +11,7 @@ export function GasChoiceScreen({ navigation, route }) {
 
   const renderItem = ({ item: draft, index }) => (
     <ListItem
+      testID="gas-choice"
       title={[t('capture.choice.gas', { number: index + 1 }), draft.timeText].filter(Boolean).join(' · ')}
       text={summariseValues(draft.values, language)}
       detail={draft.sample && t(`review.sample.${draft.sample}`)}

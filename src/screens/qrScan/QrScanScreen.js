@@ -7,7 +7,7 @@ import { QrCamera } from './QrCamera';
 
 const SCANNER_SETTINGS = { barcodeTypes: ['qr'] };
 
-export default function QrScanScreen({ navigation }) {
+export function QrScanScreen({ navigation }) {
   const { t } = useTranslation();
   const [hasSeenInvalidCode, setHasSeenInvalidCode] = useState(false);
 

@@ -77,7 +77,7 @@ function ScanProblem({ name, children }) {
   );
 }
 
-export default function ScanScreen({ navigation }) {
+export function ScanScreen({ navigation }) {
   const { t } = useTranslation();
   const { recogniser } = useServices();
   const { status, scanImage, resetScan } = useImageScan();

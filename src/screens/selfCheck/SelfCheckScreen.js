@@ -1,10 +1,18 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Notice, ScreenFrame, StepCard, withStoredCase } from '../../components';
+import {
+  Button,
+  Card,
+  Notice,
+  NumberCircle,
+  ScreenFrame,
+  StepCard,
+  StepTrack,
+  withStoredCase,
+} from '../../components';
 import { createSelfCheck } from '../../explanation';
 import { useAnalysisResult, useLanguage, useOpenAnalysis } from '../../hooks';
 import { GradedAnswer, Question } from './components/Question';
-import { StageIndicator } from './components/StageIndicator';
 import { ValueGrid } from './components/ValueGrid';
 
 function Stage({ questions, step, header, values, continueButton }) {
@@ -91,7 +99,13 @@ export const SelfCheckScreen = withStoredCase(function SelfCheckScreen({ gasCase
       key={stageIndex}
       questions={stages[stageIndex].questions}
       step={steps[stageIndex]}
-      header={<StageIndicator stepNumbers={steps.map((step) => step.number)} currentIndex={stageIndex} />}
+      header={
+        <StepTrack
+          aria-hidden
+          steps={steps}
+          renderStep={(step, index) => <NumberCircle number={step.number} isFilled={index <= stageIndex} />}
+        />
+      }
       values={result.enteredValues}
       continueButton={continueButton}
     />

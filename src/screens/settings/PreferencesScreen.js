@@ -41,7 +41,7 @@ export function PreferencesScreen({ navigation }) {
       <Card title={t('settings.about')} icon="information-circle-outline">
         <Typography>{t('onboarding.disclaimer')}</Typography>
         <Typography variant="small" tone="muted">
-          {t('settings.version', { version: device.getInfo().appVersion })}
+          {t('settings.version', { version: device.getAppVersion() })}
         </Typography>
       </Card>
     </ScreenFrame>

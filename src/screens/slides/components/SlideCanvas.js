@@ -3,6 +3,7 @@ import { PixelRatio, StyleSheet, Text, View } from 'react-native';
 import { FONT_FAMILIES, PALETTES } from '../../../constants';
 import { SLIDE_PIXELS } from '../slideSize';
 
+const INITIAL_TEXT_SCALE = 1.1;
 const SHRINK_FACTOR = 0.92;
 const PALETTE = PALETTES.light;
 
@@ -34,7 +35,7 @@ function SlideText({ textRole, textScale, children }) {
 /** Lays out `slide` at its export size and shrinks the text until it fits. Then it calls `onFit(view)`. */
 export function SlideCanvas({ slide, onFit }) {
   const viewRef = useRef(null);
-  const [textScale, setTextScale] = useState(1);
+  const [textScale, setTextScale] = useState(INITIAL_TEXT_SCALE);
   const height = toLayoutUnits(SLIDE_PIXELS.height);
   const blockGap = toLayoutUnits(28 * textScale);
   const canvasSize = {
