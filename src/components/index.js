@@ -10,6 +10,7 @@ export { NoValuesNotice } from './capture/NoValuesNotice';
 export { TypeInsteadButton } from './capture/TypeInsteadButton';
 export { Card, CardSection } from './Card';
 export { CaseListItem, SeriesListItem } from './CaseListItem';
+export { Deferred } from './Deferred';
 export { DestructiveActionDialog, Dialog } from './Dialog';
 export { Icon, ICON_FONT } from './Icon';
 export { FieldError, Input } from './Input';

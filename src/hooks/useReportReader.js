@@ -12,7 +12,10 @@ export function useReportReader() {
   return function readReport(text, source) {
     if (text.length > MAX_REPORT_LENGTH) return { problem: 'tooLong' };
     if (text.trim() === '') return { problem: 'empty' };
-    const drafts = parseReport(text, { formatSwitches: flags.getState().formatSwitches })
+    const drafts = parseReport(text, {
+      formatSwitches: flags.getState().formatSwitches,
+      isRecognised: source === 'scan',
+    })
       .filter((gas) => gas.values.length > 0)
       .map((gas) => ({ ...gas, source }));
     if (drafts.length === 0) return { problem: 'noValues' };

@@ -1,10 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { Suspense } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 import { Button, HeaderLogo, Notice, ScreenFrame } from '../components';
-import { usePalette } from '../hooks';
 
 function RenderErrorScreen() {
   const { t } = useTranslation();
@@ -23,20 +20,7 @@ function RenderErrorScreen() {
   );
 }
 
-function LoadingScreen() {
-  const { t } = useTranslation();
-  return (
-    <ScreenFrame title={t('common.loading')}>
-      <ActivityIndicator aria-label={t('common.loading')} size="large" color={usePalette().accent} />
-    </ScreenFrame>
-  );
-}
-
-/** Covers a screen while its code loads and when it fails to render. */
+/** Replaces a screen that fails to load or render. */
 export function ScreenBoundary({ children }) {
-  return (
-    <ErrorBoundary FallbackComponent={RenderErrorScreen}>
-      <Suspense fallback={<LoadingScreen />}>{children}</Suspense>
-    </ErrorBoundary>
-  );
+  return <ErrorBoundary FallbackComponent={RenderErrorScreen}>{children}</ErrorBoundary>;
 }

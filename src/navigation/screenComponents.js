@@ -1,6 +1,6 @@
-import { lazy } from 'react';
 import { ROUTE_NAMES } from '../constants';
 import * as screens from '../screens';
+import { createLazyScreen } from './createLazyScreen';
 
 /** The screens available after first launch, by route name. The first is the initial route. */
 export const SCREEN_COMPONENTS = {
@@ -17,11 +17,12 @@ export const SCREEN_COMPONENTS = {
   [ROUTE_NAMES.settings]: screens.PreferencesScreen,
   [ROUTE_NAMES.limits]: screens.LimitsScreen,
   [ROUTE_NAMES.sentEvents]: screens.SentEventsScreen,
-  [ROUTE_NAMES.scan]: lazy(async () => ({ default: (await import('../screens/cameraScreens')).ScanScreen })),
-  [ROUTE_NAMES.series]: lazy(() => import('../screens/series/SeriesScreen')),
-  [ROUTE_NAMES.qrDisplay]: lazy(() => import('../screens/qrDisplay/QrDisplayScreen')),
-  [ROUTE_NAMES.qrScan]: lazy(async () => ({
-    default: (await import('../screens/cameraScreens')).QrScanScreen,
-  })),
-  [ROUTE_NAMES.slides]: lazy(() => import('../screens/slides/SlidesScreen')),
+  [ROUTE_NAMES.scan]: createLazyScreen('ScanScreen', () => import('../screens/cameraScreens')),
+  [ROUTE_NAMES.qrScan]: createLazyScreen('QrScanScreen', () => import('../screens/cameraScreens')),
+  [ROUTE_NAMES.qrDisplay]: createLazyScreen(
+    'QrDisplayScreen',
+    () => import('../screens/qrDisplay/QrDisplayScreen'),
+  ),
+  [ROUTE_NAMES.series]: createLazyScreen('SeriesScreen', () => import('../screens/series/SeriesScreen')),
+  [ROUTE_NAMES.slides]: createLazyScreen('SlidesScreen', () => import('../screens/slides/SlidesScreen')),
 };

@@ -1,7 +1,8 @@
-import { useDeferredValue, useRef } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   ConsistencyWarning,
+  Deferred,
   SampleWarning,
   ScreenFrame,
   StepCard,
@@ -18,11 +19,8 @@ import { StepShortcuts } from './components/StepShortcuts';
 
 function DetailCards({ steps, otherValues, onCardMount }) {
   const { t } = useTranslation();
-  // False on the first render, so that the headline is drawn without waiting for these cards.
-  const isRendered = useDeferredValue(true, false);
-  if (!isRendered) return null;
   return (
-    <>
+    <Deferred>
       {steps.map((step) => (
         <StepCard key={step.key} step={step} ref={(card) => onCardMount(step.key, card)} />
       ))}
@@ -30,7 +28,7 @@ function DetailCards({ steps, otherValues, onCardMount }) {
       <Typography variant="small" tone="muted">
         {t('analysis.scope')} {t('common.teachingOnly')}
       </Typography>
-    </>
+    </Deferred>
   );
 }
 

@@ -11,7 +11,7 @@ const MAX_SIZE = 640;
 const WINDOW_HEIGHT_SHARE = 0.7;
 const QUIET_ZONE_SHARE = 0.09;
 
-export default withStoredCase(function QrDisplayScreen({ gasCase }) {
+export const QrDisplayScreen = withStoredCase(function QrDisplayScreen({ gasCase }) {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
   const track = useActivity((activity) => activity.track);

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Notice, ScreenFrame, Typography } from '../../components';
+import { Button, Card, Deferred, Notice, ScreenFrame, Typography } from '../../components';
 import { ROUTE_NAMES } from '../../constants';
 import { describeSeries } from '../../explanation/series';
 import { useCaseGroups, usePreferences } from '../../hooks';
@@ -44,14 +44,16 @@ function SeriesView({ series, navigation }) {
           <TrendChart key={chart.key} chart={chart} caseCount={series.cases.length} onSelect={openAnalysis} />
         ))}
       </Card>
-      <HeadlineTimeline entries={timeline} />
-      <SeriesMembers series={series} onSelect={openAnalysis} />
-      <SeriesLabelCard series={series} />
+      <Deferred>
+        <HeadlineTimeline entries={timeline} />
+        <SeriesMembers series={series} onSelect={openAnalysis} />
+        <SeriesLabelCard series={series} />
+      </Deferred>
     </ScreenFrame>
   );
 }
 
-export default function SeriesScreen({ navigation, route }) {
+export function SeriesScreen({ navigation, route }) {
   const { t } = useTranslation();
   const series = useCaseGroups().series.find(({ id }) => id === route.params.seriesId);
   if (series) return <SeriesView key={series.id} series={series} navigation={navigation} />;

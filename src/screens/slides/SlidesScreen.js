@@ -9,7 +9,7 @@ import { SlideCanvas } from './components/SlideCanvas';
 import { useSlideImages } from './hooks/useSlideImages';
 import { SLIDE_PIXELS } from './slideSize';
 
-export default withStoredCase(function SlidesScreen({ gasCase }) {
+export const SlidesScreen = withStoredCase(function SlidesScreen({ gasCase }) {
   const { t } = useTranslation();
   const palette = usePalette();
   const language = useLanguage();

@@ -21,10 +21,10 @@ function RowError({ analyte, unit, problem }) {
   return <FieldError message={t(`review.problem.${problem}`, range)} />;
 }
 
-export function AnalyteRow({ analyte, hasInitialFocus, skipReason }) {
+export function AnalyteRow({ analyte, hasInitialFocus, skipReason, onInputMount, onFocusRequest }) {
   const { t } = useTranslation();
   const palette = usePalette();
-  const { setFocus, clearErrors, getFieldState } = useFormContext();
+  const { clearErrors, getFieldState } = useFormContext();
   const {
     field: { ref, value: row, onChange, onBlur },
     fieldState,
@@ -35,6 +35,11 @@ export function AnalyteRow({ analyte, hasInitialFocus, skipReason }) {
   const nextAnalyte = ANALYTES[ANALYTES.indexOf(analyte) + 1];
   const isScanned = row.origin === 'scan';
   const problem = fieldState.error?.message;
+
+  function registerInput(input) {
+    ref(input);
+    onInputMount(analyte, input);
+  }
 
   function changeText(text) {
     onChange({ ...row, text, origin: 'type', confirmed: true, sourceLabel: null });
@@ -60,7 +65,7 @@ export function AnalyteRow({ analyte, hasInitialFocus, skipReason }) {
       </FieldHeading>
       <Row wraps gap={8}>
         <Input
-          ref={ref}
+          ref={registerInput}
           isNumeric
           testID={`value-${analyte}`}
           aria-label={`${symbol} ${row.unit}`.trim()}
@@ -72,7 +77,7 @@ export function AnalyteRow({ analyte, hasInitialFocus, skipReason }) {
           submitBehavior="submit"
           onChangeText={changeText}
           onBlur={row.text === '' ? undefined : onBlur}
-          onSubmitEditing={() => (nextAnalyte ? setFocus(`rows.${nextAnalyte}`) : Keyboard.dismiss())}
+          onSubmitEditing={() => (nextAnalyte ? onFocusRequest(nextAnalyte) : Keyboard.dismiss())}
         />
         {analyte === 'BE' && (
           <Button

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Notice, SampleWarning, Typography } from '../../../components';
 import { describeSampleWarning } from '../../../explanation';
@@ -13,6 +14,15 @@ export function ReviewFields({ gas, focusedAnalyte, suggestedLabel }) {
   const { t } = useTranslation();
   const sampleWarning = describeSampleWarning(gas.sample, useLanguage());
   const isNewScan = gas.source === 'scan' && !gas.id;
+  const inputsRef = useRef({});
+
+  function registerInput(analyte, input) {
+    inputsRef.current[analyte] = input;
+  }
+
+  // The form's own setFocus waits for a timer, during which a fast keystroke would land in the previous field.
+  const focusInput = (analyte) => inputsRef.current[analyte].focus();
+
   return (
     <>
       {isNewScan ? (
@@ -27,6 +37,8 @@ export function ReviewFields({ gas, focusedAnalyte, suggestedLabel }) {
             <AnalyteRow
               key={analyte}
               analyte={analyte}
+              onInputMount={registerInput}
+              onFocusRequest={focusInput}
               hasInitialFocus={analyte === focusedAnalyte}
               skipReason={gas.skipped?.find((item) => item.analyte === analyte)?.reason}
             />
