@@ -103,6 +103,11 @@ function isGaugeTick(cell, limitText) {
   );
 }
 
+/** Returns true if `cell` repeats a limit of `rangeToken`, which is a range or a bound. */
+export function repeatsRangeLimit(cell, rangeToken) {
+  return rangeToken.text.match(RANGE_LIMIT).some((limitText) => isGaugeTick(cell, limitText));
+}
+
 /** Returns `cells` without the first two neighbours that repeat the limits of `rangeToken`. */
 export function removeGaugeTicks(cells, rangeToken) {
   if (!rangeToken || cells.length < 2) return cells;

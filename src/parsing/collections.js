@@ -21,3 +21,9 @@ export function preferItems(items, predicate) {
   const preferredItems = items.filter(predicate);
   return preferredItems.length > 0 ? preferredItems : items;
 }
+
+export function splitIntoChunks(items, chunkSize) {
+  return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, index) =>
+    items.slice(index * chunkSize, (index + 1) * chunkSize),
+  );
+}

@@ -2,7 +2,7 @@ import { readAnnotations } from './annotations';
 import { listResults } from './columnTables';
 import { groupIntoGases } from './grouping';
 import { hasDanishNotation } from './labels';
-import { createLexiconMatcher } from './lexicon';
+import { getLexiconMatcher } from './lexicon';
 import { MAX_REPORT_LENGTH, normaliseText } from './normaliseText';
 import { createResultFilter } from './passages';
 import { evaluateResults } from './readings';
@@ -20,9 +20,9 @@ function mergeRows(labelledRows, shorthandRows) {
 }
 
 /** Returns the lines of normalised `text` as `{ tokens, delimiterCount, labels, rows }`. */
-function readLines(text, formatSwitches) {
-  const report = { text, isDanish: hasDanishNotation(text) };
-  const lines = joinWrappedRows(tokeniseText(text, createLexiconMatcher(formatSwitches)));
+function readLines(text, { formatSwitches, isRecognised }) {
+  const report = { text, isRecognised, isDanish: hasDanishNotation(text) };
+  const lines = joinWrappedRows(tokeniseText(text, getLexiconMatcher(formatSwitches)), report);
   const tableRowsByLine = readRowTables(lines, report);
   const readShorthand = createShorthandReader(report);
   const filterResults = createResultFilter();
@@ -47,12 +47,13 @@ function repeatsPartOf({ values }, previousGas) {
 /**
  * Reads the blood gases in pasted or recognised `text`, in text order. Each gas is `{ values: [{ analyte,
  * value, unit, sourceLabel }], fio2, sample, timeText, skipped: [{ analyte, reason }] }`. `unit` is null
- * where the text states none. `formatSwitches` maps a format id to false to disable its labels. Returns [] if
- * `text` has no value or is longer than MAX_REPORT_LENGTH.
+ * where the text states none. `formatSwitches` maps a format id to false to disable its labels.
+ * `isRecognised` marks text from a scan, which has one printed row per line and may lack any word. Returns []
+ * if `text` has no value or is longer than MAX_REPORT_LENGTH.
  */
-export function parseReport(text, { formatSwitches } = {}) {
+export function parseReport(text, { formatSwitches, isRecognised = false } = {}) {
   if (typeof text !== 'string' || text.length > MAX_REPORT_LENGTH) return [];
-  const lines = readLines(normaliseText(text), formatSwitches);
+  const lines = readLines(normaliseText(text), { formatSwitches, isRecognised });
   markCorrectedRows(lines);
   const annotations = readAnnotations(lines);
   const readings = evaluateResults(listResults(lines)).concat(annotations);

@@ -3,10 +3,19 @@ import { groupBy } from './collections';
 import { MAX_TABLE_COLUMNS, createTableSlots } from './columnTables';
 import { findLabels } from './labels';
 import { createRow, readRow } from './rows';
-import { createTypeTest, isCell, isLabel, isNumber, isPunctuation, isRange, isTime, isUnit } from './tokens';
+import {
+  createTypeTest,
+  isCell,
+  isLabel,
+  isNumber,
+  isPunctuation,
+  isRange,
+  isTime,
+  isUnit,
+  isWord,
+} from './tokens';
 
 const isHeaderFiller = createTypeTest('slash', 'conjunction', 'listConnector');
-const isWord = createTypeTest('word');
 const isHeading = (token) => !isPunctuation(token) && !isUnit(token) && !isHeaderFiller(token);
 
 /**
@@ -26,9 +35,13 @@ function readHeader({ tokens, delimiterCount }, report) {
   if (tokens.some(isCell) || tokens.some(isRange) || tokens.filter(isLabel).length < 2) return null;
   const headings = readHeadings(tokens, report);
   if (headings.length < 2 || headings.length > MAX_TABLE_COLUMNS) return null;
+  const hasPh = headings.some((heading) => heading?.label.quantity === 'pH');
+  // Recognised labels without numbers may be side-by-side rows that have lost their results.
+  if (report.isRecognised && !hasPh) return null;
   const tokensByCell = [...groupBy(tokens, (token) => token.cellIndex)];
   return {
     headings,
+    hasPh,
     delimiterCount,
     headingsByCell: new Map(
       tokensByCell.map(([cellIndex, group]) => [cellIndex, readHeadings(group, report)]),
@@ -58,9 +71,8 @@ function pairByDelimiters(header, line, cells) {
   });
 }
 
-function pairByOrder({ headings, hasRowHeading }, line, cells) {
+function pairByOrder({ headings, hasPh, hasRowHeading }, line, cells) {
   // Without a pH to check the alignment, "BP 120/80" under "Low sodium and chloride" would pass as results.
-  const hasPh = headings.some((heading) => heading?.label.quantity === 'pH');
   if (!hasPh && line.tokens.some(isWord)) return [];
   // A time such as "12.15" looks like a number.
   const startsWithCell = isCell(line.tokens.find((token) => !isPunctuation(token)));

@@ -1,6 +1,15 @@
 import { AMBIGUOUS_CELL, readCell, removeGaugeTicks, removeSplitRanges } from './cells';
 import { findLabels, getQualifier } from './labels';
-import { createTypeTest, isCell, isNumber, isPunctuation, isRange, isReference, isUnit } from './tokens';
+import {
+  createTypeTest,
+  isCell,
+  isNumber,
+  isPunctuation,
+  isRange,
+  isRangeOrBound,
+  isReference,
+  isUnit,
+} from './tokens';
 
 const isFiller = createTypeTest('punctuation', 'minus', 'close', 'flag', 'time', 'comparison');
 const isFillerBeforeCells = createTypeTest(
@@ -13,7 +22,6 @@ const isFillerBeforeCells = createTypeTest(
 const isFillerBetweenCells = createTypeTest('conjunction', 'slash');
 const isUnknownTerm = createTypeTest('word', 'modifier', 'specimen', 'target', 'slash', 'otherTest');
 const namesAnotherQuantity = createTypeTest('specimen', 'modifier');
-const isRangeLimit = createTypeTest('range', 'bound');
 
 /** Returns a row: a label with the cells that may hold its results. `token` locates the row in the text. */
 export function createRow(label, token, cells = []) {
@@ -42,7 +50,7 @@ function readBrackets(row, tokens, openIndex, closeIndex) {
   const content = tokens.slice(openIndex + 1, closeIndex).filter((token) => !isPunctuation(token));
   const isBeforeCells = row.cells.length === 0;
   row.rangeToken ??= content.find(isRange) ?? null;
-  if (content.some(isRangeLimit) || !content.some(isCell)) {
+  if (content.some(isRangeOrBound) || !content.some(isCell)) {
     row.unitToken ??=
       content.find((token) => (isBeforeCells ? isUnit(token) : token.type === 'unit')) ?? null;
   }

@@ -18,6 +18,9 @@ export function createTypeTest(...types) {
 export const isLabel = (token) => token?.type === 'label';
 export const isNumber = (token) => token?.type === 'number';
 export const isRange = (token) => token?.type === 'range';
+export const isRangeOrBound = createTypeTest('range', 'bound');
+export const isWord = (token) => token?.type === 'word';
+export const isListSeparator = (token) => token?.type === 'conjunction' || token?.text === ',';
 export const isTime = (token) => token?.type === 'time';
 export const isUnit = createTypeTest('unit', 'foreignUnit', 'percent');
 export const isReference = createTypeTest('reference', 'referenceHeading');
