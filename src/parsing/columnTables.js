@@ -165,8 +165,15 @@ function readTable({ headerLines, hasReferenceHeading }, rows, layout) {
   });
 }
 
-function selectOnlyCell({ cells }) {
+// "Lactate 4.1 > 2.2" is a trend. Only pO2 has a reference range without an upper limit.
+function isArrowTrend({ label, cells }) {
+  return label.quantity !== 'pO2' && isNumber(cells[0]) && cells[1].text.startsWith('>');
+}
+
+function selectOnlyCell(row) {
+  const { cells } = row;
   if (cells.length < 2) return cells[0] ?? null;
+  if (isArrowTrend(row)) return AMBIGUOUS_CELL;
   // "> 17 0" is a bound that has lost its decimal mark.
   if (isBound(cells[0]) && !cells[0].unitToken && SINGLE_DIGIT.test(cells[1].text)) return cells[0];
   const [first, ...others] = cells.filter((cell) => !isBound(cell));

@@ -1,4 +1,5 @@
 const defineQualifier = (qualifier, pattern) => ({ type: 'qualifier', qualifier, pattern });
+const defineChange = (pattern) => ({ type: 'connector', isChange: true, pattern });
 
 /**
  * The words that give a label or a number its meaning, in English and the Nordic languages. Patterns follow
@@ -8,10 +9,15 @@ const defineQualifier = (qualifier, pattern) => ({ type: 'qualifier', qualifier,
 export const KEYWORDS = [
   // Phrases that contain a label or a keyword without meaning it.
   { type: 'word', pattern: /(?:may|might|will|would|should|could|can|must|shall|to|not) be/ },
-  { type: 'word', pattern: /urine output|urinary (?:tract|retention|catheter)/ },
+  { type: 'word', pattern: /since yesterday|siden i går|urine output|urinary (?:tract|retention|catheter)/ },
   { type: 'word', pattern: /(?:at|ved|vid) ph =? 7[.,]40?(?!\d)/ },
+  // A pressure difference: "P(A-a)O2", "P(v-a)CO2".
+  { type: 'word', pattern: /p \((?:a|c?v)-(?:a|c?v|et)\) c?o2/ },
 
   { type: 'time', pattern: /kl\.? \d\d?(?:[.,:]?\d\d)?|(?:day|dag) \d\d?(?![.,]?\d)/ },
+  { type: 'pastTime', pattern: /yesterday|ago|previously|last (?:week|month|year|admission|visit)/ },
+  { type: 'pastTime', pattern: /i (?:går|fjor)|forrige|(?:dager|uker?|måned(?:er)?|år) siden/ },
+  { type: 'route', pattern: /(?:i\.v\.?|iv|p\.o\.?|po)(?!\d)/ },
   { type: 'roomAir', pattern: /(?:room|ambient|on|breathing) air|(?:on )?ra|romluft|rumsluft|på luft/ },
   { type: 'oxygen', pattern: /o2(?! -? (?:sat|met))|oxygen(?! sat)|oksygen|venturi/ },
   { type: 'birthDate', pattern: /dob|d\.o\.b|birth(?: date)?|born|født|fødselsdato|f\.dato/ },
@@ -34,12 +40,16 @@ export const KEYWORDS = [
     type: 'foreignUnit',
     pattern: /(?:hour|hr|minute|min|day|week|year|time)s?|timer|minutter|dager|døgn|år/,
   },
+  { type: 'foreignUnit', pattern: /\/(?:hr?|hour|min|day|døgn|kg)/ },
 
   {
     type: 'referenceHeading',
     pattern: /(?:reference|ref\.?|normal|standard|patient|critical|reportable) (?:range|interval|limit)s?/,
   },
-  { type: 'referenceHeading', pattern: /(?:reference|normal) values?/ },
+  {
+    type: 'referenceHeading',
+    pattern: /(?:reference|normal) values?|normal (?:[av]bg|blood gas)(?: values|(?= :))/,
+  },
   { type: 'referenceHeading', pattern: /(?:referanse|ref\.?|normal) (?:områder?|verdi(?:er)?|intervall)/ },
   { type: 'reference', pattern: /normalt?|reference|referanse|ref\.?|range|n(?= [=:])|nl|nv/ },
 
@@ -75,7 +85,12 @@ export const KEYWORDS = [
   // Words that make the label directly after them another quantity.
   { type: 'modifier', pattern: /(?:[dt]?u|sp|csv|plv?|asc?|dv|f|ag)(?= -)|delta|Δ|vit(?:amin)?\.?/ },
   { type: 'modifier', pattern: /alveol[aæ]r|a-a d?|end-? tidal|et|transcutaneous|transkutan|ringer'?s?/ },
-  { type: 'modifier', pattern: /baseline|previous|prior|usual|tidligere|habituell|adjusted|exp\.?/ },
+  { type: 'modifier', pattern: /adjusted|exp\.?/ },
+  {
+    type: 'modifier',
+    qualifier: 'earlier',
+    pattern: /(?:at )?baseline|previous|prior|usual|tidligere|habituell/,
+  },
   { type: 'modifier', pattern: /bed|room|seng|rom|stue|operat[oø]r|dr\.?/ },
 
   // Tests whose names contain the labels in `containedAnalytes`.
@@ -91,24 +106,26 @@ export const KEYWORDS = [
     type: 'specimen',
     pattern: /urin[a-zø]{0,9}|ua|csf|cerebrospinal|spinal(?:væske)?|pleura(?:l fluid|l|væske)?/,
   },
-  { type: 'specimen', pattern: /ascitic|(?:peritoneal|synovial|drain) fluid|gastric|stool|dialysate?/ },
+  {
+    type: 'specimen',
+    pattern: /ascitic|(?:peritoneal|synovial|drain) fluid|gastric|stool|dialysate?|dialysis bath/,
+  },
   { type: 'target', pattern: /aim(?:s|ing)?|target(?:s|ing)?|goals?|keep|maintain|if|until|plan|titrate/ },
   { type: 'target', pattern: /(?:behandlings)?mål|tilstreb(?:e|es)?|sikt(?:e|er)?|hvis|dersom|inntil/ },
-  { type: 'target', pattern: /expected|predicted|forventet|winter'?s?/ },
+  { type: 'target', pattern: /expect(?:ed|s)?|predicted|forventet|winter'?s?/ },
   { type: 'dose', pattern: /given?|gave|received|administered|started|infus(?:ed?|ion|jon)|bolus|replaced?/ },
   { type: 'dose', pattern: /medications?|gitt|gis?|fikk|fått|startet|tilsatt/ },
 
+  // Words that announce a later value, but may not stand between a label and its number.
+  { type: 'word', isChange: true, pattern: /then|later|repeat|recheck(?:ed)?|deretter|senere|kontroll/ },
+
   // Words that may stand between a label and its number.
-  {
-    type: 'connector',
-    pattern: /(?:rose|risen|fell|fallen|dropped|increased|decreased|improved|worsened|up|down) to/,
-  },
-  { type: 'connector', pattern: /(?:low|high|elevated|raised|normal|stable) (?:at|to)/ },
-  { type: 'connector', pattern: /(?:steg|steget|falt|sank|økte|økt) til/ },
-  {
-    type: 'connector',
-    pattern: /of|is|was|now|still|på|er|var|nå|(?:your )?values?|latest|result(?:at)?|verdi|svar/,
-  },
+  defineChange(/(?:rose|risen|fell|fallen|dropped|increased|decreased|improved|worsened|cleared) to/),
+  defineChange(/(?:now )?(?:up|down|rising|falling|improving) to|now|nå/),
+  defineChange(/(?:steg|steget|stigende|falt|fallende|sank|økte|økt|opp|ned) til/),
+  { type: 'connector', pattern: /(?:low|high|elevated|raised|normal|stable|came back) (?:at|to)/ },
+  { type: 'connector', pattern: /of|is|was|still|only|remain(?:s|ed)|på|er|var|fortsatt/ },
+  { type: 'connector', pattern: /(?:your )?values?|latest|result(?:at)?|verdi|svar/ },
   { type: 'connector', pattern: /view trends|pluss?|(?:at|ved)(?= \d\d(?:[.,]\d)? (?:°|c\b))/ },
   { type: 'listConnector', pattern: /were|are|respectively|henholdsvis|hhv\.?/ },
   { type: 'conjunction', pattern: /and|og|och/ },

@@ -1,5 +1,5 @@
 import { SAMPLE_TYPES } from '../gas';
-import { createTypeTest, isLabel, isReference } from './tokens';
+import { areAdjacent, createTypeTest, isLabel, isReference } from './tokens';
 
 export const TEMPERATURE_DEPENDENT_ANALYTES = ['pH', 'pCO2', 'pO2'];
 
@@ -27,7 +27,9 @@ export function getQualifier(token) {
 }
 
 function isPrefixToken(tokens, index) {
-  const { type } = tokens[index];
+  const { type, entry } = tokens[index];
+  // A free-standing "t" before a label is a misread arrow.
+  if (entry.qualifier === 'letterT') return areAdjacent(tokens[index], tokens[index + 1]);
   if (type === 'close') return SAMPLE_CODE.test(tokens[index - 1]?.text ?? '');
   if (type === 'open') return SAMPLE_CODE.test(tokens[index + 1].text);
   return type === 'qualifier' || type === 'minus';

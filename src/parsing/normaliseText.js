@@ -13,6 +13,7 @@ const SUPERSCRIPT_IN_FORMULA = /([a-z])([²³])/gi;
 // Norwegian print uses ÷ as a minus sign.
 const MINUS_VARIANT = /[\u2010-\u2015−⁻₋﹣¯÷]/g;
 const PLUS_VARIANT = /[⁺₊]/g;
+const APOSTROPHE_VARIANT = /[‘’]/g;
 const DEGREE_VARIANT = /[º˚]/g;
 const RAISED_DECIMAL_POINT = /(\d)·(?=\d)/g;
 const REPEATED_SPACES = / {2,}/g;
@@ -38,6 +39,7 @@ export function normaliseText(text) {
     .replace(SUPERSCRIPT_IN_FORMULA, (match, letter, digit) => letter + (digit === '²' ? '2' : '3'))
     .replace(MINUS_VARIANT, '-')
     .replace(PLUS_VARIANT, '+')
+    .replace(APOSTROPHE_VARIANT, "'")
     .replace(DEGREE_VARIANT, '°')
     .replace(RAISED_DECIMAL_POINT, '$1.')
     .replace(REPEATED_SPACES, ' ')

@@ -55,7 +55,7 @@ export const SYMBOL_PATTERNS = [
   definePattern('range', `(?:±|\\+/-)${SPACE}?${NUMBER}`),
   definePattern('open', '[([{]'),
   definePattern('close', '[)\\]}]'),
-  definePattern('punctuation', '-{1,2}>|=>'),
+  definePattern('punctuation', '-{1,2}>|=>|>{2,3}'),
   definePattern('placeholder', `-{3,}|--(?!\\d)|\\.{3,}|\\*{3,}|_{2,}|…|<${SPACE}?>`),
   definePattern('minus', '-'),
   definePattern('bound', `[<>≤≥]=?${SPACE}?[+-]?${NUMBER}`),
@@ -63,6 +63,6 @@ export const SYMBOL_PATTERNS = [
   definePattern('sentenceEnd', `\\.(?!\\S)(?!${SPACE}\\d)`),
   definePattern('slash', '/'),
   definePattern('percent', '%'),
-  definePattern('punctuation', '[:=,;|.+]|[*?!#^\'"‘’“”←-⇿▲▼⬆⬇]+'),
+  definePattern('punctuation', '[:=,;|.+]|[*?!#^\'"“”←-⇿▲▼⬆⬇]+'),
   definePattern('symbol', '[^]'),
 ];

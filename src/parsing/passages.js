@@ -1,5 +1,14 @@
 import { SAMPLE_TYPES } from '../gas';
-import { createTypeTest, isCell, isLabel, isPunctuation, isRange, isReference, isTime } from './tokens';
+import {
+  createTypeTest,
+  isCell,
+  isLabel,
+  isPunctuation,
+  isRange,
+  isReference,
+  isTime,
+  isWord,
+} from './tokens';
 
 const MAX_HEADING_WORDS = 3;
 const BLOOD_QUALIFIERS = [...SAMPLE_TYPES, 'plasma'];
@@ -7,6 +16,7 @@ const GAS_ONLY_QUANTITIES = ['pCO2', 'pO2', 'BE', 'fio2'];
 const RESULTS_WORD = /^result/i;
 const CALCIUM_REFERENCE_PH = /^7[.,]40?$/;
 
+const isEarlierKeyword = (token) => token.entry.qualifier === 'earlier';
 const isPassageKeyword = createTypeTest('specimen', 'target', 'dose', 'reference', 'referenceHeading');
 const isData = (token) => isCell(token) || isRange(token);
 
@@ -21,6 +31,9 @@ function findHeadingToken(words) {
 
 function opensPassage(tokens, index, nextRow) {
   const token = tokens[index];
+  // "Baseline pCO2 55, HCO3 30", but not "previous stroke, Na 128".
+  if (isEarlierKeyword(token)) return isLabel(tokens[index + 1]);
+  if (!isPassageKeyword(token)) return false;
   const hasColon = tokens[index + 1]?.text === ':';
   const nextToken = tokens[index + (hasColon ? 2 : 1)];
   const introducesRow = nextRow !== undefined && [token, nextToken].includes(nextRow.token);
@@ -43,9 +56,44 @@ function isCalciumReferencePh(tokens, rows) {
   return CALCIUM_REFERENCE_PH.test(rows[0].cells[0]?.text ?? '') && tokens.some(namesCalcium);
 }
 
+// In "Na 140 (132 yesterday)", the time applies inside the brackets only.
+function isPastTime(token, index, tokens) {
+  if (token.type !== 'pastTime') return false;
+  return tokens[index + 1]?.type !== 'close' || tokens[index - 1]?.type === 'open';
+}
+
+// "Na was 128 last week" is not part of the gas. A sentence with its own pH is a gas of its own.
+function removePastRows(tokens, rows) {
+  if (!tokens.some(isPastTime)) return rows;
+  const pastSentenceIds = new Set(tokens.filter(isPastTime).map((token) => token.sentenceId));
+  for (const { label, token } of rows) {
+    if (label.quantity === 'pH') pastSentenceIds.delete(token.sentenceId);
+  }
+  return rows.filter((row) => !pastSentenceIds.has(row.token.sentenceId));
+}
+
+function createPassage(token, fields) {
+  return {
+    token,
+    hasHeading: false,
+    isLogEntry: false,
+    isInBrackets: false,
+    precedesWord: false,
+    labelTexts: new Set(),
+    ...fields,
+  };
+}
+
+function spansLineBreak(passage, lastToken) {
+  return (
+    passage.hasHeading || passage.isLogEntry || lastToken.text === ',' || lastToken.type === 'conjunction'
+  );
+}
+
 function isEndedByToken(passage, token, previousToken) {
   if (token.type === 'close') return passage.isInBrackets;
   if (token.type === 'sentenceEnd') return !passage.hasHeading;
+  if (passage.isLogEntry && isTime(token)) return true;
   if (previousToken === passage.token) return false;
   if (isReference(passage.token)) return startsNextReport(token);
   if (token.type === 'panelName') return true;
@@ -55,6 +103,8 @@ function isEndedByToken(passage, token, previousToken) {
 function isEndedByRow(passage, row, nextRow) {
   const { quantity } = row.label;
   switch (passage.token.type) {
+    case 'modifier':
+      return passage.labelTexts.size > 0 && (quantity === 'pH' || passage.labelTexts.has(row.label.text));
     case 'dose':
       return quantity === 'pH' || GAS_ONLY_QUANTITIES.includes(quantity);
     case 'specimen':
@@ -66,14 +116,17 @@ function isEndedByRow(passage, row, nextRow) {
     default:
       // A list of limits names each label once. If its first row has a result, the heading was a column's.
       if (passage.labelTexts.size > 0) return passage.labelTexts.has(row.label.text);
-      return row.rangeToken !== null && row.cells.length > 0;
+      return (
+        (passage.hasHeading || isReference(passage.token)) && row.rangeToken !== null && row.cells.length > 0
+      );
   }
 }
 
 /**
  * Returns a function that takes each line in turn and returns its rows that are blood results. It leaves out
- * targets, doses, other specimens, lists of reference ranges, and labels inside the name of another test
- * ("Anion gap (K+)"). Such a passage ends with its sentence or, under a heading, when blood results resume.
+ * targets, doses, earlier results, other specimens, lists of reference ranges, and labels inside the name of
+ * another test ("Anion gap (K+)"). Such a passage ends with its sentence or, under a heading, when blood
+ * results resume.
  */
 export function createResultFilter() {
   let passage = null;
@@ -90,9 +143,9 @@ export function createResultFilter() {
     const words = tokens.filter((token) => !isPunctuation(token));
     const headingToken = findHeadingToken(words);
     const isBloodHeading = words.length === 1 && words[0].entry.qualifier === 'blood';
-    if (!passage?.hasHeading || isBloodHeading) passage = null;
+    if (isBloodHeading) passage = null;
     if (headingToken) {
-      passage = { token: headingToken, hasHeading: true, isInBrackets: false, labelTexts: new Set() };
+      passage = createPassage(headingToken, { hasHeading: true });
       return [];
     }
 
@@ -102,9 +155,13 @@ export function createResultFilter() {
     let containedAnalytes = null;
     tokens.forEach((token, index) => {
       if (passage && isEndedByToken(passage, token, tokens[index - 1])) passage = null;
-      if (!passage && isPassageKeyword(token) && opensPassage(tokens, index, rows[rowIndex])) {
-        const precedesWord = tokens[index + 1]?.type === 'word';
-        passage = { token, hasHeading: false, isInBrackets, precedesWord, labelTexts: new Set() };
+      if (!passage && opensPassage(tokens, index, rows[rowIndex])) {
+        passage = createPassage(token, {
+          isInBrackets,
+          precedesWord: isWord(tokens[index + 1]),
+          // "10:50 URINE …" can wrap, and lasts until the next time.
+          isLogEntry: token.type === 'specimen' && isTime(tokens[index - 1]),
+        });
       }
       if (token.type === 'open' || token.type === 'close') isInBrackets = token.type === 'open';
       if (token.type === 'otherTest') containedAnalytes = token.entry.containedAnalytes;
@@ -114,6 +171,9 @@ export function createResultFilter() {
         if (isResult(rows[rowIndex], rows[rowIndex + 1], containedAnalytes)) results.push(rows[rowIndex]);
       }
     });
-    return isCalciumReferencePh(tokens, results) ? [] : results;
+    // "Urine studies on admission showed:" is a heading.
+    if (passage?.token.type === 'specimen' && tokens.at(-1).text === ':') passage.hasHeading = true;
+    if (passage && !spansLineBreak(passage, tokens.at(-1))) passage = null;
+    return isCalciumReferencePh(tokens, results) ? [] : removePastRows(tokens, results);
   };
 }

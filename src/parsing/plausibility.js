@@ -1,5 +1,5 @@
-import { checkConsistency } from '../analysis/consistency';
-import { GAS_UNITS } from '../gas';
+import { LIMITS } from '../analysis/limits';
+import { GAS_UNITS, MMHG_PER_KPA, isWithinHardLimits } from '../gas';
 
 // Wide enough for the difference between blood and extracellular base excess.
 const BASE_EXCESS_TOLERANCE = 5;
@@ -15,15 +15,17 @@ export function isPlausibleBaseExcess(baseExcess, pH, bicarbonate) {
   return Math.abs(baseExcess - estimate) <= BASE_EXCESS_TOLERANCE;
 }
 
-/**
- * Returns true if `bicarbonate` is what Henderson–Hasselbalch gives for `pH` and `pco2` (`{ value, unit }`).
- */
+/** Returns the Henderson–Hasselbalch bicarbonate for each unit that `pco2` (`{ value, unit }`) can be in. */
+export function estimateBicarbonates(pH, pco2) {
+  const { solubility, pK } = LIMITS.hendersonHasselbalch;
+  return (pco2.unit ? [pco2.unit] : GAS_UNITS)
+    .filter((unit) => isWithinHardLimits({ analyte: 'pCO2', value: pco2.value, unit }))
+    .map((unit) => solubility * pco2.value * (unit === 'kPa' ? MMHG_PER_KPA : 1) * 10 ** (pH - pK));
+}
+
+/** Returns true if `bicarbonate` is what `pH` and `pco2` (`{ value, unit }`) give. */
 export function isActualBicarbonate(bicarbonate, pH, pco2) {
-  return (pco2.unit ? [pco2.unit] : GAS_UNITS).some((unit) => {
-    const { calculatedHco3 } = checkConsistency([
-      { analyte: 'pH', value: pH, unit: '' },
-      { analyte: 'pCO2', value: pco2.value, unit },
-    ]);
-    return Math.abs(bicarbonate - calculatedHco3) <= BICARBONATE_TOLERANCE;
-  });
+  return estimateBicarbonates(pH, pco2).some(
+    (estimate) => Math.abs(bicarbonate - estimate) <= BICARBONATE_TOLERANCE,
+  );
 }

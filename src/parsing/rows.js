@@ -1,5 +1,6 @@
 import { AMBIGUOUS_CELL, readCell, removeGaugeTicks, removeSplitRanges } from './cells';
 import { findLabels, getQualifier } from './labels';
+import { applyRemarks } from './remarks';
 import {
   createTypeTest,
   isCell,
@@ -57,6 +58,8 @@ function readBrackets(row, tokens, openIndex, closeIndex) {
 
   if (isBeforeCells && content.some(isUnknownTerm)) {
     row.label.qualifiers.push('otherQuantity');
+  } else if (content[0]?.entry.qualifier === 'corrected' && !content.some(isCell)) {
+    row.label.qualifiers.push('corrected');
   } else if (content.length === 1 && content[0].type !== 'temperature') {
     row.label.qualifiers.push(namesAnotherQuantity(content[0]) ? 'otherQuantity' : getQualifier(content[0]));
   } else if (isBeforeCells && content.length === 2 && tokens[openIndex].text === '(') {
@@ -90,12 +93,14 @@ function addCell(row, tokens, index, isList) {
  */
 export function readRow(label, tokens, endIndex, isList = false) {
   const row = createRow(label, label.nameToken);
+  let resultIndex = null;
   let index = label.lastIndex + 1;
   for (; index < endIndex; index += 1) {
     const token = tokens[index];
     const hasCells = row.cells.length > 0;
     if (isCell(token)) {
       if (!addCell(row, tokens, index, isList)) break;
+      resultIndex ??= index;
     } else if (token.type === 'open') {
       const closeIndex = findCloseIndex(tokens, index, endIndex);
       readBrackets(row, tokens, index, closeIndex);
@@ -111,6 +116,7 @@ export function readRow(label, tokens, endIndex, isList = false) {
     }
   }
   row.endToken = index < endIndex ? tokens[index] : null;
+  if (row.cells.length === 1 && resultIndex !== null) applyRemarks(row, tokens, resultIndex, endIndex);
   row.cells = removeGaugeTicks(row.cells, row.rangeToken);
   return row;
 }

@@ -40,10 +40,15 @@ export function summariseReadings(readings) {
   };
 }
 
-// In "pH 7.25, CO2 58", CO2 is probably the partial pressure.
-function rejectUnspecifiedCo2(reading) {
+// In "pH 7.25, CO2 58", CO2 is probably the partial pressure. It is read only if a bicarbonate confirms that.
+function resolveUnspecifiedCo2(reading, anchor, bicarbonate) {
   if (reading.variant !== 'unspecifiedCo2' || reading.unit !== null) return reading;
-  return { ...reading, quantity: 'pCO2', variant: 'plain', value: null, reason: 'ambiguous' };
+  const isConfirmed =
+    bicarbonate !== undefined &&
+    [reading, anchor, bicarbonate].every(hasValue) &&
+    reading.sentenceId === anchor.sentenceId &&
+    isActualBicarbonate(bicarbonate.value, anchor.value, reading);
+  return { ...reading, quantity: 'pCO2', variant: 'plain', ...(!isConfirmed && AMBIGUOUS_SELECTION) };
 }
 
 function isFromOtherSample({ quantity, sample }, anchor) {
@@ -57,6 +62,7 @@ function listUsableReadings({ anchor, readings }, { hasBicarbonate }) {
     ({ quantity, variant }) => variant === 'plain' && TEMPERATURE_DEPENDENT_ANALYTES.includes(quantity),
   );
   const lacksPco2 = anchor !== null && !results.some((reading) => reading.quantity === 'pCO2');
+  const bicarbonate = results.find(({ quantity, variant }) => quantity === 'HCO3' && variant === 'plain');
 
   const hasChemistryPanel =
     anchor === null || results.some(({ quantity }) => quantity === 'Na' || quantity === 'Cl');
@@ -67,7 +73,7 @@ function listUsableReadings({ anchor, readings }, { hasBicarbonate }) {
   };
 
   return results
-    .map((reading) => (lacksPco2 ? rejectUnspecifiedCo2(reading) : reading))
+    .map((reading) => (lacksPco2 ? resolveUnspecifiedCo2(reading, anchor, bicarbonate) : reading))
     .filter((reading) => !isFromOtherSample(reading, anchor) && isUsableVariant(reading));
 }
 

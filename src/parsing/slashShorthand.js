@@ -1,11 +1,9 @@
-import { isWithinHardLimits, parseNumber } from '../gas';
-import { isPlausibleBaseExcess } from './plausibility';
-import { AMBIGUOUS_CELL, isPhCell, readCell } from './cells';
+import { isPhCell, readCell } from './cells';
 import { findLabels } from './labels';
 import { createRow } from './rows';
-import { createTypeTest, isCell, isLabel, isNumber, isPunctuation } from './tokens';
+import { pairByDefaultOrder } from './shorthandOrder';
+import { createTypeTest, isCell, isLabel, isPunctuation } from './tokens';
 
-const DEFAULT_ORDER = ['pH', 'pCO2', 'pO2', 'HCO3'];
 const TWO_OR_MORE_DECIMALS = /[.,]\d\d/;
 const MAX_PADDING_TOKENS = 4;
 
@@ -47,31 +45,6 @@ function isGasSeries(cells, previousToken, hasPanelName) {
   const hasPhPrecision = TWO_OR_MORE_DECIMALS.test(cells[0].text);
   if (cells.length === 2) return hasPanelName && hasPhPrecision;
   return hasPhPrecision || !previousToken || (hasPanelName && !isLegendItem(previousToken));
-}
-
-// After the fourth number, a saturation and a base excess both occur.
-function isBaseExcessCell(cell, cells) {
-  if (cell.unitToken?.type === 'percent') return false;
-  const [baseExcess, pH, bicarbonate] = [cell, cells[0], cells[3]].map(({ text }) => parseNumber(text));
-  return cell.sign !== 'none' || isPlausibleBaseExcess(baseExcess, pH, bicarbonate);
-}
-
-function canBeBicarbonate(cell) {
-  if (!isNumber(cell) || cell.sign !== 'none' || cell.unitToken?.type === 'percent') return false;
-  return isWithinHardLimits({ analyte: 'HCO3', value: parseNumber(cell.text), unit: 'mmol/L' });
-}
-
-function pairByDefaultOrder(cells) {
-  // Unless bicarbonate is fourth, the third number can be either pO2 or bicarbonate.
-  const isPo2Ambiguous = canBeBicarbonate(cells[2]) && !canBeBicarbonate(cells[3]);
-  const pairs = DEFAULT_ORDER.slice(0, cells.length).map((quantity, index) => {
-    const cell = cells[index];
-    const isAmbiguous = (index > 0 && cell.sign !== 'none') || (quantity === 'pO2' && isPo2Ambiguous);
-    return { quantity, cell: isAmbiguous ? AMBIGUOUS_CELL : cell };
-  });
-  const baseExcessCell = cells.slice(DEFAULT_ORDER.length).find((cell) => isBaseExcessCell(cell, cells));
-  if (baseExcessCell) pairs.push({ quantity: 'BE', cell: baseExcessCell });
-  return pairs.map(({ quantity, cell }) => ({ label: { quantity, qualifiers: [], text: quantity }, cell }));
 }
 
 function pairByLegend(cells, legend) {

@@ -1,6 +1,15 @@
 /** Returns the definition of a token. Every entry has the same fields, which keeps property access fast. */
-export function createEntry({ type, pattern, quantity, qualifier, unit, isFlow, containedAnalytes }) {
-  return { type, pattern, quantity, qualifier, unit, isFlow, containedAnalytes };
+export function createEntry({
+  type,
+  pattern,
+  quantity,
+  qualifier,
+  unit,
+  isFlow,
+  isChange,
+  containedAnalytes,
+}) {
+  return { type, pattern, quantity, qualifier, unit, isFlow, isChange, containedAnalytes };
 }
 
 /** Tests sticky `regex` at `index`. After a match, `regex.lastIndex` is the end of the match. */
@@ -20,7 +29,6 @@ export const isNumber = (token) => token?.type === 'number';
 export const isRange = (token) => token?.type === 'range';
 export const isRangeOrBound = createTypeTest('range', 'bound');
 export const isWord = (token) => token?.type === 'word';
-export const isListSeparator = (token) => token?.type === 'conjunction' || token?.text === ',';
 export const isTime = (token) => token?.type === 'time';
 export const isUnit = createTypeTest('unit', 'foreignUnit', 'percent');
 export const isReference = createTypeTest('reference', 'referenceHeading');

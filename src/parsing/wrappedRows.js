@@ -4,7 +4,6 @@ import {
   createTypeTest,
   isCell,
   isLabel,
-  isListSeparator,
   isNumber,
   isRange,
   isRangeOrBound,
@@ -22,6 +21,7 @@ const isRowContent = createTypeTest(
 );
 
 const isContinuation = (line) => line !== undefined && line.tokens.every(isRowContent);
+const isListSeparator = (token) => token.type === 'conjunction' || token.text === ',';
 const hasData = (token) => isCell(token) || isRange(token) || isUnit(token);
 const isBareLabelLine = (line) =>
   line !== undefined && line.tokens.some(isLabel) && !line.tokens.some(hasData);

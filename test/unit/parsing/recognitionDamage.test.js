@@ -67,3 +67,7 @@ test('skips the repeated rows under a lost patient-temperature heading', () => {
 test("does not replace an analyser's unreadable bicarbonate row with TCO2", () => {
   expect(readGases('Na 140\nBEecf -2\nXX03 24.0\nTCO2 26')).toEqual([{ Na: 140, BE: -2 }]);
 });
+
+test('does not read a misread arrow before a label as a temperature correction', () => {
+  expect(readGases('pH 7.30\nt pCO2 52.4')).toEqual([{ pH: 7.3, pCO2: 52.4 }]);
+});
