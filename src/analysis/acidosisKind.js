@@ -1,11 +1,12 @@
 import { hasAcidoticLactate } from './lactate';
 
-const OUTCOMES_WITH_NORMAL_GAP_PART = ['mainlyNormalGap', 'bothKinds'];
-
-/** Returns how a metabolic acidosis in this gas is named: 'highGap', 'bothKinds', 'normalGap' or 'unclassified'. */
+/**
+ * Returns how a metabolic acidosis in this gas is named: 'highGap', 'bothKinds', 'normalGap' or 'unclassified'.
+ * The gap can miss a high lactate, so with one the name never says normal-gap.
+ */
 export function classifyAcidosisKind(values, gapStep, deltaStep) {
-  if (gapStep.level === 'high') {
-    return OUTCOMES_WITH_NORMAL_GAP_PART.includes(deltaStep.outcome) ? 'bothKinds' : 'highGap';
-  }
-  return gapStep.level === null || hasAcidoticLactate(values) ? 'unclassified' : 'normalGap';
+  if (gapStep.level === null) return 'unclassified';
+  if (hasAcidoticLactate(values)) return gapStep.level === 'high' ? 'highGap' : 'unclassified';
+  if (gapStep.level !== 'high') return 'normalGap';
+  return deltaStep.hasNormalGapPart ? 'bothKinds' : 'highGap';
 }

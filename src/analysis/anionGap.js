@@ -38,6 +38,7 @@ export function assessAnionGap(values, earlierFindings) {
     support,
     isUpperNormal: level === 'normal' && gapInUse >= LIMITS.gapMargin.upperNormalFrom,
     hasEarlierAcidosis: hasFinding(earlierFindings, METABOLIC_ACIDOSIS),
+    hasEarlierFirmAcidosis: hasFirmFinding(earlierFindings, METABOLIC_ACIDOSIS),
     findings: level === 'high' ? [{ process: METABOLIC_ACIDOSIS, possible: support === 'weak' }] : [],
   };
 }

@@ -22,7 +22,7 @@ export const CAUSE_TABLES = {
   ],
   normalGap: [
     { id: 'diarrhoea', sourceIds: ['kellum2000'], evidence: { K: 'low' } },
-    { id: 'saline', sourceIds: ['kellum2000'], evidence: { Cl: 'high' } },
+    { id: 'saline', sourceIds: ['kellum2000'] },
     { id: 'tubularAcidosis', sourceIds: ['kellum2000'], evidence: { K: 'low' } },
     { id: 'lowAldosterone', sourceIds: ['kellum2000', 'vanderbilt'], evidence: { K: 'high' } },
     { id: 'intestinalDrainage', sourceIds: ['kellum2000'] },
@@ -30,8 +30,8 @@ export const CAUSE_TABLES = {
     { id: 'urinaryDiversion', sourceIds: ['vanderbilt'] },
   ],
   alkalosisLowUrineChloride: [
-    { id: 'vomiting', sourceIds: ['no-metodebok-alkalose', 'fpnotebook-urine-cl'] },
-    { id: 'diuretics', sourceIds: ['no-metodebok-alkalose', 'fpnotebook-urine-cl'] },
+    { id: 'vomiting', sourceIds: ['no-metodebok-alkalose', 'fpnotebook-urine-cl'], evidence: { K: 'low' } },
+    { id: 'diuretics', sourceIds: ['no-metodebok-alkalose', 'fpnotebook-urine-cl'], evidence: { K: 'low' } },
     { id: 'afterHypercapnia', sourceIds: ['no-metodebok-alkalose', 'fpnotebook-urine-cl'] },
   ],
   alkalosisHighUrineChloride: [
@@ -87,14 +87,23 @@ export const CAUSE_TABLES = {
   bothMetabolic: [{ id: 'acidosisWithAlkaliGain', sourceIds: ['rcem-mixed'] }],
 };
 
-/** The tables for pairs of processes. `minFirmCount` is how many of the two findings must be firm. */
+/**
+ * The tables for pairs of processes. `minFirmCount` is how many of the two findings must be firm.
+ * An `isHighGapPattern` does not fit a normal-gap acidosis.
+ */
 export const MIXED_PATTERNS = [
   {
     tableId: 'acidosisWithHyperventilation',
     processes: [METABOLIC_ACIDOSIS, RESPIRATORY_ALKALOSIS],
     minFirmCount: 1,
+    isHighGapPattern: true,
   },
-  { tableId: 'bothAcidoses', processes: [METABOLIC_ACIDOSIS, RESPIRATORY_ACIDOSIS], minFirmCount: 2 },
+  {
+    tableId: 'bothAcidoses',
+    processes: [METABOLIC_ACIDOSIS, RESPIRATORY_ACIDOSIS],
+    minFirmCount: 2,
+    isHighGapPattern: true,
+  },
   {
     tableId: 'alkalosisWithRetention',
     processes: [METABOLIC_ALKALOSIS, RESPIRATORY_ACIDOSIS],

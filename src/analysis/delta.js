@@ -1,4 +1,5 @@
 import { removeFloatError, roundToDecimals, roundToTenth } from '../gas';
+import { hasFirmFinding } from './findings';
 import { LIMITS } from './limits';
 import { canAssess } from './missing';
 import { METABOLIC_ALKALOSIS } from './processes';
@@ -17,6 +18,8 @@ const EMPTY_RESULT = {
   nearEdge: null,
   deltaGap: null,
   doubt: null,
+  isAlreadyFound: false,
+  hasNormalGapPart: false,
   findings: [],
 };
 
@@ -43,16 +46,22 @@ function findAlkalosisDoubt(deltaGap, { pCO2 }, gapStep) {
   return deltaGap <= LIMITS.deltaGap.threshold ? 'smallDeltaGap' : null;
 }
 
-function assessAddedAlkalosis(values, gapStep) {
+function assessAddedAlkalosis(values, gapStep, earlierFindings) {
   const deltaGap = roundToTenth(
     gapStep.gapInUse - LIMITS.anionGap.normal - (LIMITS.baseline.HCO3 - values.HCO3),
   );
-  const doubt = findAlkalosisDoubt(deltaGap, values, gapStep);
-  return { deltaGap, doubt, findings: [{ process: METABOLIC_ALKALOSIS, possible: doubt !== null }] };
+  const isAlreadyFound = hasFirmFinding(earlierFindings, METABOLIC_ALKALOSIS);
+  const doubt = isAlreadyFound ? null : findAlkalosisDoubt(deltaGap, values, gapStep);
+  return {
+    deltaGap,
+    doubt,
+    isAlreadyFound,
+    findings: [{ process: METABOLIC_ALKALOSIS, possible: doubt !== null }],
+  };
 }
 
 /** Step 4. `ratio` is null when HCO3 has not fallen below its baseline. */
-export function assessDelta(values, gapStep) {
+export function assessDelta(values, gapStep, earlierFindings) {
   if (!canAssess('delta', values)) return { ...EMPTY_RESULT, outcome: 'skipped' };
 
   const ratio = computeRatio(gapStep.gapInUse, values.HCO3);
@@ -62,8 +71,19 @@ export function assessDelta(values, gapStep) {
   if (gapStep.level !== 'high')
     return { ...result, outcome: ratio === null ? 'notApplicable' : 'gapNotHigh' };
   if (ratio === null)
-    return { ...result, outcome: 'alkalosisWithoutRatio', ...assessAddedAlkalosis(values, gapStep) };
+    return {
+      ...result,
+      outcome: 'alkalosisWithoutRatio',
+      ...assessAddedAlkalosis(values, gapStep, earlierFindings),
+    };
 
-  const banded = { ...result, outcome: classifyRatio(ratio), nearEdge: findNearEdge(ratio) };
-  return banded.outcome === 'alkalosis' ? { ...banded, ...assessAddedAlkalosis(values, gapStep) } : banded;
+  const banded = {
+    ...result,
+    outcome: classifyRatio(ratio),
+    nearEdge: findNearEdge(ratio),
+    hasNormalGapPart: ratio < highGapFrom,
+  };
+  return banded.outcome === 'alkalosis'
+    ? { ...banded, ...assessAddedAlkalosis(values, gapStep, earlierFindings) }
+    : banded;
 }

@@ -20,15 +20,16 @@ function moveToFront(items, predicate) {
   return [...items.filter(predicate), ...items.filter((item) => !predicate(item))];
 }
 
-function listAcidosisTableIds(acidosisKind, gapStep) {
-  if (acidosisKind === 'highGap' || acidosisKind === 'normalGap') return [acidosisKind];
-  const isFromLactateAlone =
-    acidosisKind === 'unclassified' && gapStep.level !== null && !gapStep.hasEarlierAcidosis;
-  return isFromLactateAlone ? ['highGap'] : ['highGap', 'normalGap'];
+function listAcidosisTableIds({ acidosisKind, gapStep, deltaStep }) {
+  if (gapStep.level === null) return ['highGap', 'normalGap'];
+  if (acidosisKind === 'normalGap') return ['normalGap'];
+  const hasNormalGapPart = gapStep.level === 'high' ? deltaStep.hasNormalGapPart : gapStep.hasEarlierAcidosis;
+  return hasNormalGapPart ? ['highGap', 'normalGap'] : ['highGap'];
 }
 
-function listMixedTables(findings) {
-  return MIXED_PATTERNS.flatMap(({ tableId, processes, minFirmCount }) => {
+function listMixedTables(findings, acidosisKind) {
+  return MIXED_PATTERNS.flatMap(({ tableId, processes, minFirmCount, isHighGapPattern }) => {
+    if (isHighGapPattern && acidosisKind === 'normalGap') return [];
     const firmCount = processes.filter((process) => hasFirmFinding(findings, process)).length;
     const fits = firmCount >= minFirmCount && processes.every((process) => hasFinding(findings, process));
     return fits ? [{ id: tableId, possible: firmCount < processes.length }] : [];
@@ -52,16 +53,16 @@ function rankCauses(tableId, values) {
 }
 
 /** Step 5. Returns the tables `{ id, possible, causes }` that the findings call for, in display order. */
-export function listDifferentials(values, { findings, acidosisKind, gapStep }) {
+export function listDifferentials(values, { findings, acidosisKind, gapStep, deltaStep }) {
   const findingTables = findings.flatMap(({ process, possible }) => {
     const tableIds =
       process === METABOLIC_ACIDOSIS
-        ? listAcidosisTableIds(acidosisKind, gapStep)
+        ? listAcidosisTableIds({ acidosisKind, gapStep, deltaStep })
         : TABLE_IDS_BY_PROCESS[process];
     return tableIds.map((id) => ({ id, possible }));
   });
   const tables = [
-    ...listMixedTables(findings),
+    ...listMixedTables(findings, acidosisKind),
     ...moveToFront(findingTables, (table) => table.id === 'highGap' && hasAcidoticLactate(values)),
     ...(gapStep.level === 'low' ? [{ id: 'lowGap', possible: false }] : []),
   ];

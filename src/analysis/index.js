@@ -1,7 +1,7 @@
 export { CAUSE_TABLES } from './causeTables';
 export { createExampleMeasurements, EXAMPLE_GASES } from './examples';
 export { computeExpectedRange } from './expectedResponse';
-export { hasFinding, hasFirmFinding } from './findings';
+export { hasFinding, hasFirmFinding, mergeFindings } from './findings';
 export { interpret } from './interpret';
 export { hasAcidoticLactate } from './lactate';
 export { LIMITS, LIMITS_BY_STEP } from './limits';

@@ -26,7 +26,7 @@ export function interpret(measurements, { fio2 = null } = {}) {
   const compensation = assessCompensation(values, primary);
   const gasFindings = [...primary.findings, ...compensation.findings];
   const anionGap = assessAnionGap(values, gasFindings);
-  const delta = assessDelta(values, anionGap);
+  const delta = assessDelta(values, anionGap, gasFindings);
   const findings = mergeFindings([
     ...gasFindings,
     ...anionGap.findings,
@@ -34,7 +34,12 @@ export function interpret(measurements, { fio2 = null } = {}) {
     ...listLactateFindings(values),
   ]);
   const acidosisKind = classifyAcidosisKind(values, anionGap, delta);
-  const differentials = listDifferentials(values, { findings, acidosisKind, gapStep: anionGap });
+  const differentials = listDifferentials(values, {
+    findings,
+    acidosisKind,
+    gapStep: anionGap,
+    deltaStep: delta,
+  });
 
   return {
     primary: getPrimaryName(primary, findings),

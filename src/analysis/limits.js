@@ -79,7 +79,7 @@ export const LIMITS_BY_STEP = {
       isConvention: true,
       sourceIds: ['wrenn1990'],
     },
-    deltaGap: { threshold: 6, sourceIds: ['wrenn1990'] },
+    deltaGap: { threshold: 6, isConvention: true, sourceIds: ['wrenn1990'] },
   },
 
   differentials: {

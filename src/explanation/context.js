@@ -19,6 +19,16 @@ function formatLimit(limit, preferences) {
   return formatted;
 }
 
+const formattedLimitsByPreferences = new WeakMap();
+
+function getFormattedLimits(preferences) {
+  if (!formattedLimitsByPreferences.has(preferences)) {
+    const entries = Object.entries(LIMITS).map(([id, limit]) => [id, formatLimit(limit, preferences)]);
+    formattedLimitsByPreferences.set(preferences, Object.fromEntries(entries));
+  }
+  return formattedLimitsByPreferences.get(preferences);
+}
+
 /**
  * Binds the user's `preferences` (language, gasUnit, chemUnit) and a gas to a translator.
  * Every text can interpolate a limit, as {{limits.pH.range}}, or an entered value, as {{pCO2}}.
@@ -26,9 +36,7 @@ function formatLimit(limit, preferences) {
 export function createContext(preferences, measurements = []) {
   const i18n = getI18n(preferences.language);
   const ionUnit = getDisplayUnit('HCO3', preferences);
-  const limits = Object.fromEntries(
-    Object.entries(LIMITS).map(([id, limit]) => [id, formatLimit(limit, preferences)]),
-  );
+  const limits = getFormattedLimits(preferences);
   const entered = {};
   const sharedParameters = { limits, ionUnit };
   for (const measurement of measurements) {

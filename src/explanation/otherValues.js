@@ -1,9 +1,9 @@
 import { hasAcidoticLactate } from '../analysis';
+import { MMHG_PER_KPA } from '../gas';
 import { createExpressionTag, describeCalculation } from './calculations';
 import { describeLimit } from './citations';
 import { describeInput } from './inputs';
 import { createReferenceBar } from './pictures/rangeBar';
-import { formatCanonicalValue } from './quantities';
 
 function describeValue({ analyte, level }, values, context) {
   const isAcidotic = analyte === 'lactate' && hasAcidoticLactate(values);
@@ -35,9 +35,7 @@ function describeOxygenRatio({ values, otherValues }, context) {
       result: oxygenRatio,
       suffix: 'mmHg',
       converted:
-        context.preferences.gasUnit === 'kPa'
-          ? `= ${formatCanonicalValue('pO2', oxygenRatio, context.preferences)}`
-          : null,
+        context.preferences.gasUnit === 'kPa' ? `≈ ${Math.round(oxygenRatio / MMHG_PER_KPA)} kPa` : null,
     },
     context,
   );

@@ -1,4 +1,4 @@
-import { getProcess, hasFinding, hasFirmFinding, interpret, PROCESSES } from '../analysis';
+import { getProcess, hasFinding, hasFirmFinding, interpret, mergeFindings, PROCESSES } from '../analysis';
 import { getI18n } from '../i18n';
 import { capitaliseFirst } from './wording';
 
@@ -18,20 +18,21 @@ function buildPhQuestion({ primary }) {
 }
 
 function buildPrimaryQuestion({ primary, compensation }) {
-  const question = { key: 'primary', options: [...PROCESSES, 'mixed', 'none'] };
-  if (primary.branch === 'bothExplain') return { ...question, answer: 'mixed', fairAnswers: [primary.lead] };
-  if (primary.branch === 'bothAbnormal') {
-    const { outcome, test, alternativeTest } = compensation;
-    const borderlineAnswers = outcome === 'mixedBorderline' ? [alternativeTest.process, 'none'] : [];
-    return {
-      ...question,
-      answer: 'mixed',
-      isPossible: true,
-      fairAnswers: [test.process, ...borderlineAnswers],
-    };
-  }
-  const isPossible = primary.findings.some((finding) => finding.possible);
-  return { ...question, answer: primary.lead ?? 'none', isPossible, fairAnswers: isPossible ? ['none'] : [] };
+  const findings = mergeFindings([...primary.findings, ...compensation.findings]);
+  const isMixed = primary.branch === 'bothExplain' || primary.branch === 'bothAbnormal';
+  // With one value that explains the pH, a second process is not the primary one.
+  const equalProcesses = primary.branch === 'oneExplains' ? [] : findings.map((finding) => finding.process);
+  return {
+    key: 'primary',
+    options: [...PROCESSES, 'mixed', 'none'],
+    answer: isMixed ? 'mixed' : (primary.lead ?? 'none'),
+    isPossible: primary.branch === 'bothAbnormal' || primary.findings.some((finding) => finding.possible),
+    fairAnswers: [
+      ...equalProcesses,
+      findings.length > 1 && 'mixed',
+      findings.every((finding) => finding.possible) && 'none',
+    ].filter(Boolean),
+  };
 }
 
 function buildCompensationQuestion({ primary, compensation }) {
@@ -68,8 +69,9 @@ function buildGapQuestion({ anionGap }) {
 
 function buildDeltaQuestion({ anionGap, delta }) {
   const isPossible = delta.doubt !== null;
+  const neighbouringOutcomes = delta.nearEdge && !delta.isAlreadyFound ? delta.nearEdge.outcomes : [];
   const fairAnswers = [
-    ...(delta.nearEdge?.outcomes.map((outcome) => DELTA_ANSWERS[outcome]) ?? []),
+    ...neighbouringOutcomes.map((outcome) => DELTA_ANSWERS[outcome]),
     isPossible && 'highGapAlone',
     (anionGap.support === 'weak' || (isPossible && delta.ratio === null)) && 'addsNothing',
   ].filter(Boolean);

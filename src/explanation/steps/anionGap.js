@@ -49,11 +49,14 @@ function getCorrectionKey({ measuredGap, correctedGap, measuredLevel, level }) {
 }
 
 function getConclusionKey({ values, steps: { primary, anionGap } }) {
-  const { level, support, hasEarlierAcidosis } = anionGap;
+  const { level, support, hasEarlierAcidosis, hasEarlierFirmAcidosis } = anionGap;
   if (level === 'high')
     return support !== 'weak' && primary.branch === 'noneAbnormal' ? 'high.hidden' : `high.${support}`;
   if (hasAcidoticLactate(values)) return `${level}.withLactate`;
-  return hasEarlierAcidosis ? `${level}.withAcidosis` : `${level}.withoutAcidosis`;
+  if (!hasEarlierAcidosis) return `${level}.withoutAcidosis`;
+  return level === 'normal' && !hasEarlierFirmAcidosis
+    ? 'normal.withPossibleAcidosis'
+    : `${level}.withAcidosis`;
 }
 
 function listNotes(values, { level, isUpperNormal }, context) {

@@ -5,10 +5,10 @@ import { createAcidBaseMap } from '../pictures/acidBaseMap';
 import { createRangeBar } from '../pictures/rangeBar';
 import { formatCanonicalRange, formatCanonicalValue } from '../quantities';
 import { joinSentences } from '../wording';
-import { describeTestCalculations } from './compensationCalculations';
+import { describeCompensationCalculations } from './compensationCalculations';
 import { createRemark, createSkippedStep, createStep } from './step';
 
-function getTextParameters({ test, alternativeTest }, { t, preferences }) {
+function getTextParameters({ test, alternativeTest }, { t, preferences, entered }) {
   const { analyte } = test.expected;
   const nameProcess = (process) => (process ? t(`findings.process.${process}`) : null);
   return {
@@ -17,6 +17,8 @@ function getTextParameters({ test, alternativeTest }, { t, preferences }) {
     secondProcess: nameProcess(test.secondProcess),
     otherProcess: nameProcess(alternativeTest?.process),
     expectedRange: formatCanonicalRange(test.expected, preferences),
+    // The verdict is reached in mmHg, and at the edge of the range the rounded kPa figures can seem to disagree.
+    workingPco2: [entered.pCO2.text, entered.pCO2.equivalent].filter(Boolean).join(' '),
     distance: formatCanonicalValue(analyte, test.distance, preferences),
     margin: formatCanonicalValue(analyte, test.margin, preferences),
   };
@@ -31,7 +33,8 @@ function describeVerdict({ outcome, test, exceededBound, isBoundDecisive }, para
 
 function getConclusionKey({ outcome, test, isBoundDecisive }) {
   if (isBoundDecisive) return 'beyondBound';
-  return outcome === 'asExpected' && test.timeCourse ? 'needsHistory' : outcome;
+  if (outcome === 'firm' && test.fitsLongStandingRetention) return 'firmUnlessRetention';
+  return outcome === 'asExpected' && test.timeCourse ? 'fitsRespiratory' : outcome;
 }
 
 function describeReasoning({ primary, compensation }, parameters, { t }) {
@@ -66,6 +69,7 @@ function listTestNotes({ test }, parameters, context) {
   if (test.secondProcess) {
     notes.push(createRemark(context.t(`compensation.notes.secondProcess.${test.level}`, parameters)));
   }
+  if (test.timeCourse) notes.push(createRemark(context.t('compensation.notes.timeCourse')));
   if (test.fitsLongStandingRetention) {
     notes.push({
       text: context.t('compensation.notes.retention'),
@@ -88,7 +92,7 @@ function listLimitIds({ outcome, test, alternativeTest }) {
 function listCautions({ test }, { t }) {
   return [
     createRemark(t('compensation.cautions.steadyState')),
-    createRemark(t('compensation.cautions.partlyCompensated'), ['adrogue2010']),
+    createRemark(t('compensation.cautions.partlyCompensated'), ['adrogue2010', 'rcem-mixed', 'berend2014']),
     test.process === METABOLIC_ALKALOSIS &&
       createRemark(t('compensation.cautions.alkalosisVaries'), ['berend2014', 'yee2022']),
   ].filter(Boolean);
@@ -111,7 +115,7 @@ function createExpectedBar({ expected, measured, level }, parameters, context) {
 
 export function explainCompensation({ values, steps }, context) {
   const { compensation } = steps;
-  const { outcome, test, alternativeTest } = compensation;
+  const { outcome, test } = compensation;
   const inputs = describeInputs(['pH', 'pCO2', 'HCO3'], context);
   const boundNotes = listBoundNotes(compensation, context);
   if (outcome === 'skipped')
@@ -135,9 +139,7 @@ export function explainCompensation({ values, steps }, context) {
       text: describeReasoning(steps, parameters, context),
       result: test.expected.centre ?? null,
       notes: [...listTestNotes(compensation, parameters, context), ...boundNotes],
-      calculations: [test, alternativeTest]
-        .filter(Boolean)
-        .flatMap((item) => describeTestCalculations(item, values, context)),
+      calculations: describeCompensationCalculations(compensation, values, context),
       bar: createExpectedBar(test, parameters, context),
       map: createAcidBaseMap(values, test, context),
       limitIds: listLimitIds(compensation),

@@ -74,10 +74,31 @@ function describeDistance({ process, limitId, expected, measured, distance, leve
   );
 }
 
-/** Returns the printed sums of one compensation test: the expected values, then the distance if there is one. */
-export function describeTestCalculations(test, values, context) {
+function describeTestCalculations(test, values, context) {
   const expectedValues = isMetabolic(test.process)
     ? [describeExpectedPco2(test, values, context)]
     : ['acute', 'chronic'].map((timeCourse) => describeExpectedHco3(test, timeCourse, values, context));
   return test.level === 'normal' ? expectedValues : [...expectedValues, describeDistance(test, context)];
+}
+
+function describeMisfit({ process, distance, margin }, context) {
+  const printExpression = createExpressionTag(context);
+  return describeCalculation(
+    {
+      key: 'compensation.calculation.misfit',
+      parameters: { process: context.t(`findings.process.${process}`) },
+      limitId: 'secondProcessMargin',
+      expression: printExpression`${distance} / ${margin}`,
+      result: roundToDecimals(distance / margin, 2),
+    },
+    context,
+  );
+}
+
+/** Returns the sums of each test, and the comparison of the two when neither fits and that chose the lead. */
+export function describeCompensationCalculations({ test, alternativeTest, leadReason }, values, context) {
+  const tests = [test, alternativeTest].filter(Boolean);
+  const calculations = tests.flatMap((item) => describeTestCalculations(item, values, context));
+  if (!leadReason || leadReason === 'acidSide' || test.distance === 0) return calculations;
+  return [...calculations, ...tests.map((item) => describeMisfit(item, context))];
 }

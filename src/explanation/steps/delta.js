@@ -1,4 +1,4 @@
-import { classifyLevel, LIMITS } from '../../analysis';
+import { classifyLevel, hasAcidoticLactate, LIMITS } from '../../analysis';
 import { createExpressionTag, describeCalculation } from '../calculations';
 import { describeInputs } from '../inputs';
 import { createRangeBar } from '../pictures/rangeBar';
@@ -59,16 +59,17 @@ function createRatioBar(ratio, context) {
   );
 }
 
-function listNotes({ nearEdge, deltaGap }, { support }, { t, formatDecimal }) {
+function listNotes(values, { nearEdge, deltaGap, hasNormalGapPart }, { support }, { t, formatDecimal }) {
   return [
     nearEdge && createRemark(t('delta.notes.nearEdge', { edge: formatDecimal(nearEdge.ratio) })),
+    hasNormalGapPart && hasAcidoticLactate(values) && createRemark(t('delta.notes.lactate'), ['iberti1990']),
     support === 'weak' && deltaGap === null && createRemark(t('delta.notes.weakGap')),
   ].filter(Boolean);
 }
 
 export function explainDelta({ values, steps: { anionGap, delta } }, context) {
   const { t } = context;
-  const { outcome, ratio, deltaGap, doubt } = delta;
+  const { outcome, ratio, deltaGap, doubt, isAlreadyFound } = delta;
   if (outcome === 'skipped') {
     return createSkippedStep(
       'delta',
@@ -78,10 +79,11 @@ export function explainDelta({ values, steps: { anionGap, delta } }, context) {
   }
 
   const addsAlkalosis = deltaGap !== null;
+  const firmKey = isAlreadyFound ? 'alreadyFound' : 'firm';
   const usesBands = anionGap.level === 'high' && ratio !== null;
   const parameters = {
     ratio: ratio === null ? null : context.formatDecimal(ratio),
-    alkalosis: t(doubt ? 'delta.addedAlkalosis.possible' : 'delta.addedAlkalosis.firm'),
+    alkalosis: t(`delta.addedAlkalosis.${doubt ? 'possible' : firmKey}`),
   };
   return createStep(
     'delta',
@@ -92,14 +94,14 @@ export function explainDelta({ values, steps: { anionGap, delta } }, context) {
       text: joinSentences([
         t('delta.principle'),
         t(`delta.reasoning.${outcome}`, parameters),
-        addsAlkalosis && t(`delta.certainty.${doubt ?? 'firm'}`),
+        addsAlkalosis && t(`delta.certainty.${doubt ?? firmKey}`),
       ]),
       result: ratio,
-      notes: listNotes(delta, anionGap, context),
+      notes: listNotes(values, delta, anionGap, context),
       calculations: describeCalculations(values, anionGap, delta, context),
       bar: usesBands ? createRatioBar(ratio, context) : null,
       limitIds: [
-        ratio === null ? 'deltaFormula' : 'deltaBands',
+        usesBands ? 'deltaBands' : 'deltaFormula',
         addsAlkalosis && 'deltaGap',
         'deltaBaselines',
       ].filter(Boolean),

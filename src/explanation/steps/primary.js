@@ -51,7 +51,7 @@ function describeShifts(values, { shifts, levels }, context) {
       {
         key: isRising ? 'primary.shiftUp' : 'primary.shiftDown',
         parameters: { symbol: context.t(`analytes.symbol.${analyte}`), baseline },
-        limitId: 'baseline',
+        limitId: 'largerShift',
         expression: printExpression`(${minuend} − ${subtrahend}) / ${baseline} × 100`,
         result: toPercent(analyte, decimals),
         suffix: '%',
@@ -129,7 +129,7 @@ export function explainPrimary({ values, steps: { primary } }, context) {
         ...(primary.shifts ? describeShifts(values, primary, context) : []),
       ],
       bar: createReferenceBar('pH', values.pH, context),
-      limitIds: primary.shifts ? [...INPUT_ANALYTES, 'largerShift'] : INPUT_ANALYTES,
+      limitIds: primary.shifts ? [...INPUT_ANALYTES, 'baseline', 'largerShift'] : INPUT_ANALYTES,
       cautions: [
         createRemark(context.t('primary.cautions.ratio'), LIMITS.hendersonHasselbalch.sourceIds),
         createRemark(context.t('primary.cautions.terms')),

@@ -34,9 +34,11 @@ export default {
         'A gap of {{gap}} is only slightly high, but the lactate ({{lactate}}) shows that there is an acid behind it. That makes it a high-gap metabolic acidosis.',
       hidden:
         'A gap of {{gap}} means that an acid has been added, so there is a metabolic acidosis although pH, pCO₂ and HCO₃⁻ are all in range. Those three show only the net effect of every process, while the acid’s anions stay visible in the gap.',
-      weak: 'A gap of {{gap}} is only slightly high, and no earlier step firmly found an acidosis. Alkalosis or ordinary variation can give this much, so a high-gap metabolic acidosis is only possible.',
+      weak: 'A gap of {{gap}} is only slightly high, and no earlier step firmly found a metabolic acidosis. Alkalosis or ordinary variation can give this much, so a high-gap metabolic acidosis is only possible.',
     },
     normal: {
+      withPossibleAcidosis:
+        'A gap of {{gap}} shows no surplus of such anions. If there is a metabolic acidosis it is normal-gap, but the gap does not confirm one.',
       withAcidosis:
         'A gap of {{gap}} shows no surplus of such anions, so chloride has taken the place of any missing bicarbonate. That is the pattern of a normal-gap (hyperchloraemic) metabolic acidosis.',
       withoutAcidosis:
@@ -46,7 +48,7 @@ export default {
     },
     low: {
       withAcidosis:
-        'A gap of {{gap}} is low, which points to a measurement error, too few unmeasured anions or extra unmeasured cations. The metabolic acidosis counts as normal-gap, and step 5 lists the causes of a low gap.',
+        'A gap of {{gap}} is low, which points to a measurement error, too few unmeasured anions or extra unmeasured cations. A metabolic acidosis here counts as normal-gap, and step 5 lists the causes of a low gap.',
       withoutAcidosis:
         'A gap of {{gap}} is low, which points to a measurement error, too few unmeasured anions or extra unmeasured cations. It is not an acid-base disturbance in itself; step 5 lists its causes.',
       withLactate:

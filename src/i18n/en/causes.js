@@ -6,7 +6,8 @@ export default {
   },
   ketoacidosis: {
     name: 'Ketoacidosis',
-    mechanism: 'Lack of insulin, alcohol or starvation turns fat into ketoacids; glucose need not be high.',
+    mechanism:
+      'Insulin deficiency, alcohol or starvation turns fat into ketoacids; glucose need not be high.',
   },
   kidneyFailure: {
     name: 'Kidney failure',

@@ -47,14 +47,14 @@ export default {
   },
   comparison: {
     'metabolic acidosis': {
-      normal: 'At this HCO₃⁻ the pCO₂ should be {{expectedRange}}, and it is {{pCO2}}.',
-      high: 'At this HCO₃⁻ the pCO₂ should be {{expectedRange}}, but it is {{pCO2}}: less CO₂ is being breathed off than the acidosis calls for.',
-      low: 'At this HCO₃⁻ the pCO₂ should be {{expectedRange}}, but it is {{pCO2}}: more CO₂ is being breathed off than the acidosis calls for.',
+      normal: 'At this HCO₃⁻ the pCO₂ should be {{expectedRange}}, and it is {{workingPco2}}.',
+      high: 'At this HCO₃⁻ the pCO₂ should be {{expectedRange}}, but it is {{workingPco2}}: less CO₂ is being breathed off than the acidosis calls for.',
+      low: 'At this HCO₃⁻ the pCO₂ should be {{expectedRange}}, but it is {{workingPco2}}: more CO₂ is being breathed off than the acidosis calls for.',
     },
     'metabolic alkalosis': {
-      normal: 'At this HCO₃⁻ the pCO₂ should be {{expectedRange}}, and it is {{pCO2}}.',
-      high: 'At this HCO₃⁻ the pCO₂ should be {{expectedRange}}, but it is {{pCO2}}: more CO₂ is retained than the alkalosis calls for.',
-      low: 'At this HCO₃⁻ the pCO₂ should be {{expectedRange}}, but it is {{pCO2}}: less CO₂ is retained than the alkalosis calls for.',
+      normal: 'At this HCO₃⁻ the pCO₂ should be {{expectedRange}}, and it is {{workingPco2}}.',
+      high: 'At this HCO₃⁻ the pCO₂ should be {{expectedRange}}, but it is {{workingPco2}}: more CO₂ is retained than the alkalosis calls for.',
+      low: 'At this HCO₃⁻ the pCO₂ should be {{expectedRange}}, but it is {{workingPco2}}: less CO₂ is retained than the alkalosis calls for.',
     },
     'respiratory acidosis': {
       high: 'Here HCO₃⁻ should be {{expectedRange}}, but it is {{HCO3}}, higher than even the chronic rule gives.',
@@ -66,8 +66,8 @@ export default {
     },
   },
   movedTarget: {
-    high: 'The target is no longer the reference range, so even a low or normal {{symbol}} can be too high.',
-    low: 'The target is no longer the reference range, so even a high or normal {{symbol}} can be too low.',
+    high: 'The expected range applies here, not the reference range, so even a low or normal {{symbol}} can be too high.',
+    low: 'The expected range applies here, not the reference range, so even a high or normal {{symbol}} can be too low.',
   },
   timeCourse: {
     acute: 'An HCO₃⁻ of {{HCO3}} fits the acute value, as if the kidneys have not yet had time to respond.',
@@ -77,9 +77,10 @@ export default {
     either: 'At this pCO₂ the acute and chronic values lie so close that an HCO₃⁻ of {{HCO3}} fits both.',
   },
   conclusion: {
+    firmUnlessRetention:
+      'By this rule that counts as a metabolic alkalosis as well, but the rule may be too strict for long-standing retention.',
     asExpected: 'The lungs are doing what is expected, so this step finds no second process.',
-    needsHistory:
-      'This step finds no second process, but one gas cannot tell acute from chronic: that takes the history or an earlier gas.',
+    fitsRespiratory: 'One process accounts for these numbers, so this step finds no second one.',
     firm: 'That is too far off to be variation in the response, so a {{secondProcess}} is present as well.',
     alreadyFound: 'This agrees with the {{secondProcess}} that step 1 found.',
     withinMargin:
@@ -96,6 +97,7 @@ export default {
     mixedBorderline: 'Both values are so near their reference ranges that each process is only possible.',
   },
   notes: {
+    timeCourse: 'One gas cannot tell acute from chronic: that takes the history or an earlier gas.',
     secondProcess: {
       high: '{{symbol}} is {{distance}} above the expected range, in the direction of a second process: {{secondProcess}}.',
       low: '{{symbol}} is {{distance}} below the expected range, in the direction of a second process: {{secondProcess}}.',
@@ -108,6 +110,7 @@ export default {
     },
   },
   calculation: {
+    misfit: { label: 'Misfit of {{process}} as the lead', formula: 'Distance / margin' },
     metabolicAcidosis: {
       label: 'Expected pCO₂ in metabolic acidosis (Winters’ formula)',
       formula:
@@ -151,7 +154,7 @@ export default {
     steadyState:
       'The rules assume a steady state and spontaneous breathing. Early in a disturbance the response may be incomplete, and on a ventilator the settings decide the pCO₂.',
     partlyCompensated:
-      'Many learn to call a gas “partly compensated” when the other value has moved but the pH is still abnormal, and “fully compensated” when the pH is back in range. The rules ask something else: whether the response has the expected size. An expected response usually leaves the pH abnormal, so a “fully compensated” gas is a reason to look for a second process.',
+      'Many learn to call a gas “partly compensated” when the other value has moved but the pH is still abnormal, and “fully compensated” when the pH is back in range. The rules ask something else: whether the response has the expected size. A “fully compensated” gas is a reason to look for a second process, although the pH can be normal in chronic respiratory acidosis.',
     alkalosisVaries:
       'The response to a metabolic alkalosis is hard to predict, and some published ranges are wider than the one used here.',
   },

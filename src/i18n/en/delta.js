@@ -16,7 +16,11 @@ export default {
     label: 'Delta gap',
     formula: '({{gapName}} − {{limits.anionGap.normal}}) − ({{limits.baseline.HCO3}} − HCO₃⁻)',
   },
-  addedAlkalosis: { firm: 'metabolic alkalosis as well', possible: 'possible metabolic alkalosis as well' },
+  addedAlkalosis: {
+    alreadyFound: 'agrees with the metabolic alkalosis already found',
+    firm: 'metabolic alkalosis as well',
+    possible: 'possible metabolic alkalosis as well',
+  },
   verdict: {
     notApplicable: 'Delta ratio not applicable',
     gapNotHigh: 'Delta ratio {{ratio}}: adds nothing here',
@@ -31,19 +35,20 @@ export default {
     notApplicable:
       'Here HCO₃⁻ ({{HCO3}}) is not below {{limits.baseline.HCO3}}, so there is no fall to divide by. The gap is not high either, so there is nothing to account for.',
     gapNotHigh:
-      'Here the gap is not high, so there is no rise to compare. The sum is shown, but it reflects ordinary variation in the gap and no conclusion is drawn from it.',
+      'Here the gap is not above its range, so the ratio’s bands do not apply. The sum is shown, but it reflects ordinary variation in the gap and no conclusion is drawn from it.',
     mainlyNormalGap:
-      'Here HCO₃⁻ has fallen far more than the gap has risen. The added acid explains only a small part of the fall, and the rest is a normal-gap acidosis.',
+      'Here HCO₃⁻ has fallen far more than the gap has risen. The rise in the gap explains only a small part of the fall, and the rest is a normal-gap acidosis.',
     bothKinds:
-      'Here HCO₃⁻ has fallen more than the gap has risen. The added acid explains part of the fall, and the rest points to a normal-gap acidosis beside it.',
+      'Here HCO₃⁻ has fallen more than the gap has risen. The rise in the gap explains part of the fall, and the rest points to a normal-gap acidosis beside it.',
     highGapAlone:
       'Cells and bone buffer some of the acid, so the gap may rise up to about twice as much as HCO₃⁻ falls. A ratio of {{ratio}} is what a high-gap acidosis gives by itself.',
     alkalosis:
       'Here HCO₃⁻ has fallen much less than the gap has risen, so something else is holding it up: a metabolic alkalosis, or earlier CO₂ retention.',
     alkalosisWithoutRatio:
-      'Here the gap is high, yet HCO₃⁻ ({{HCO3}}) has not fallen below {{limits.baseline.HCO3}}, so there is no ratio. Something has raised HCO₃⁻ at least as much as the acid lowered it, and so hidden the acidosis: a metabolic alkalosis, or earlier CO₂ retention.',
+      'Here the gap is high, yet HCO₃⁻ ({{HCO3}}) has not fallen below {{limits.baseline.HCO3}}, so there is no ratio. An acid behind the gap would have lowered it, so something else must be cancelling that fall: a metabolic alkalosis, or present or earlier CO₂ retention.',
   },
   certainty: {
+    alreadyFound: 'An earlier step has already found the metabolic alkalosis.',
     firm: 'The pCO₂ is not raised and the mismatch is large, so this counts as a metabolic alkalosis.',
     weakGap: 'The gap is only slightly high, so this step finds the alkalosis only possible.',
     pco2Absent:
@@ -53,6 +58,8 @@ export default {
       'The mismatch is no more than {{limits.deltaGap.threshold}} {{ionUnit}}, so this step finds the alkalosis only possible.',
   },
   notes: {
+    lactate:
+      'The gap can understate a raised lactate ({{lactate}}), so the normal-gap part may be smaller than the ratio suggests.',
     nearEdge:
       'The ratio is within {{limits.deltaBands.edge}} of the edge at {{edge}}, so the neighbouring band fits nearly as well.',
     weakGap: 'The gap is only slightly high, so this ratio rests on small differences.',

@@ -25,7 +25,7 @@ export default {
     'With the pH in range, the lead is the process with the smaller distance / margin; on a tie, the one on the pH’s side of {{limits.mixedLead.pHMidpoint}}. With both values low and pH under {{limits.mixedLead.pHAcidSide}} it is the metabolic acidosis.',
   mixedBorderline:
     'With the pH in range, pCO₂ {{limits.mixedBorderline.pCO2Min}}–{{limits.mixedBorderline.pCO2Max}} mmHg and HCO₃⁻ {{limits.mixedBorderline.HCO3Min}}–{{limits.mixedBorderline.HCO3Max}} {{ionUnit}}, both processes are only possible.',
-  compensationBounds: 'Compensation alone keeps HCO₃⁻ within {{limits.compensationBounds.range}}.',
+  compensationBounds: 'Compensation alone usually keeps HCO₃⁻ within {{limits.compensationBounds.range}}.',
   anionGapFormula: 'Anion gap = Na⁺ − (Cl⁻ + HCO₃⁻).',
   anionGap:
     'Normal anion gap {{limits.anionGap.normal}} ± {{limits.anionGap.tolerance}}, that is {{limits.anionGap.range}}.',

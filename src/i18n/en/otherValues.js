@@ -5,8 +5,8 @@ export default {
     high: 'The pO₂ is above the range, as with added oxygen or hyperventilation.',
   },
   BE: {
-    low: 'There is a deficit of base: a metabolic acidosis, or the kidneys’ response to a lasting respiratory alkalosis.',
-    high: 'There is a surplus of base: a metabolic alkalosis, or the kidneys’ response to a lasting respiratory acidosis.',
+    low: 'BE is below the range, as in metabolic acidosis or a lasting respiratory alkalosis. The steps do not use BE.',
+    high: 'BE is above the range, as in metabolic alkalosis or a lasting respiratory acidosis. The steps do not use BE.',
   },
   K: {
     low: 'Potassium is below the range. Losses through the gut or kidneys lower it, and alkalaemia moves it into cells.',

@@ -51,7 +51,7 @@ export default {
     },
     bothAbnormal: {
       sameDirection:
-        'The pH ({{pH}}) is in range although both pCO₂ ({{pCO2}}) and HCO₃⁻ ({{HCO3}}) are not. They have moved in the same direction, so their ratio, which sets the pH, has hardly changed. Compensation seldom brings the pH all the way back, so this may be two opposing processes; step 2 tests each of them.',
+        'The pH ({{pH}}) is in range although both pCO₂ ({{pCO2}}) and HCO₃⁻ ({{HCO3}}) are not. They have moved in the same direction, so their ratio, which sets the pH, has hardly changed. A chronic respiratory disorder can do this by itself, but so can two opposing processes; step 2 tests each of them.',
       oppositeDirections:
         'The pH ({{pH}}) is in range although both pCO₂ ({{pCO2}}) and HCO₃⁻ ({{HCO3}}) are not. They have moved in opposite directions, which should push the pH out of range, so check the values against the printout. Step 2 tests each process as entered.',
     },

@@ -8,7 +8,7 @@ export default {
   convention: 'teaching convention',
   conventionCitation: 'Teaching convention. Nearest published: {{nearestRule}} ({{sources}})',
   conventionExplanation:
-    'This is a teaching convention: no journal or textbook was seen to give exactly this rule. The works below hold the nearest published one.',
+    'This is a teaching convention: no journal or textbook was seen to give exactly this rule, and some of these cut-offs are Trinn’s own. The works below hold the nearest published one.',
   nearestRule: {
     largerShift: 'pCO₂ and HCO₃⁻ moving in opposite directions suggest a mixed disorder',
     metabolicAlkalosis: '0.7 × HCO₃⁻ + 20 ± 5',
@@ -23,6 +23,7 @@ export default {
     gapWithPotassium: '6–17 or 10–16 with potassium',
     deltaBaselines: 'baselines of 15 and 25',
     deltaBands: 'a delta gap beyond ± 6 suggests a second metabolic process',
+    deltaGap: 'a delta gap over 6, counted from baselines of 15 and 25',
     lacticAcidosis: 'lactic acidosis is a lactate above 4 mmol/L',
     consistency: 'analysers calculate HCO₃⁻ from pH and pCO₂',
   },
@@ -32,7 +33,7 @@ export default {
       'A missing or wrong-sized response means a further disturbance. It advises against speaking of partial and complete compensation.',
     albert1967: 'Winters’ formula: in metabolic acidosis the expected pCO₂ is 1.5 × HCO₃⁻ + 8 ± 2 mmHg.',
     berend2014:
-      'The stepwise method, a normal pH of 7.40 ± 0.02, and that the response to metabolic alkalosis is hard to predict.',
+      'The stepwise method, a normal pH of 7.40 ± 0.02, that the pH can be normal in chronic respiratory acidosis, and that the response to metabolic alkalosis is hard to predict.',
     berlin2012:
       'P/F bands at 300, 200 and 100 mmHg. The syndrome it defines needs several criteria that a gas cannot show.',
     byrne2014:

@@ -1,7 +1,7 @@
 export default {
   mainFinding: 'Hovedfunn',
   scope:
-    'Grensene gjelder arterielle prøver fra voksne som ikke er gravide, ved havnivå. Hvert svar avrundes, og neste utregning bruker det avrundede tallet.',
+    'Grensene gjelder arterielle prøver fra voksne som ikke er gravide, ved havnivå. Hver utregning avrundes, og den neste bruker det avrundede tallet.',
   stepTitle: 'Trinn {{number}}: {{title}}',
   cannotBeAssessed: 'Kan ikke vurderes',
   notApplicable: 'Ikke aktuelt',

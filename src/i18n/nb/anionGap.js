@@ -1,8 +1,8 @@
 export default {
   title: 'Aniongap',
-  question: 'Finnes det umålte anioner, sporet etter en tilført syre?',
+  question: 'Finnes det umålte anioner, sporet etter en opphopet syre?',
   skipped:
-    'Dette trinnet trenger {{absent}}. Gapet skiller tilført syre fra tapt bikarbonat og kan avsløre en acidose selv når pH er normal.',
+    'Dette trinnet trenger {{absent}}. Gapet skiller opphopet syre fra tapt bikarbonat og kan avsløre en acidose selv når pH er normal.',
   measured: { label: 'Aniongap', formula: 'AG = Na⁺ − (Cl⁻ + HCO₃⁻)' },
   corrected: {
     label: 'Justert aniongap',
@@ -28,15 +28,17 @@ export default {
   conclusion: {
     high: {
       earlierStep:
-        'Et gap på {{gap}} betyr at en syre er tilført: hydrogenionene har forbrukt bikarbonat, og anionene er blitt igjen. Dette er derfor en metabolsk acidose med økt aniongap.',
-      size: 'Et gap på {{gap}} betyr at en syre er tilført og har etterlatt anionene sine. Det fastslår en metabolsk acidose med økt aniongap, selv om de to første trinnene ikke gjorde det.',
+        'Et gap på {{gap}} betyr at en syre har hopet seg opp: hydrogenionene har forbrukt bikarbonat, og anionene er blitt igjen. Dette er derfor en metabolsk acidose med økt aniongap.',
+      size: 'Et gap på {{gap}} betyr at en syre har hopet seg opp og etterlatt anionene sine. Det fastslår en metabolsk acidose med økt aniongap, selv om de to første trinnene ikke gjorde det.',
       lactate:
         'Et gap på {{gap}} er bare lett økt, men laktat ({{lactate}}) viser at det ligger en syre bak. Dermed er dette en metabolsk acidose med økt aniongap.',
       hidden:
-        'Et gap på {{gap}} betyr at en syre er tilført, så det foreligger en metabolsk acidose selv om pH, pCO₂ og HCO₃⁻ er normale. De tre viser bare nettoeffekten av alle prosessene, mens syrens anioner fortsatt synes i gapet.',
-      weak: 'Et gap på {{gap}} er bare lett økt, og ingen tidligere trinn fant en sikker acidose. Alkalose eller vanlig variasjon kan gi så mye, så metabolsk acidose med økt aniongap er bare mulig.',
+        'Et gap på {{gap}} betyr at en syre har hopet seg opp, så det foreligger en metabolsk acidose selv om pH, pCO₂ og HCO₃⁻ er normale. De tre viser bare nettoeffekten av alle prosessene, mens syrens anioner fortsatt synes i gapet.',
+      weak: 'Et gap på {{gap}} er bare lett økt, og ingen tidligere trinn fant en sikker metabolsk acidose. Alkalose eller vanlig variasjon kan gi så mye, så metabolsk acidose med økt aniongap er bare mulig.',
     },
     normal: {
+      withPossibleAcidosis:
+        'Et gap på {{gap}} viser ikke noe overskudd av slike anioner. En eventuell metabolsk acidose har normalt aniongap, men gapet bekrefter den ikke.',
       withAcidosis:
         'Et gap på {{gap}} viser ikke noe overskudd av slike anioner, så klorid har tatt plassen til bikarbonatet som mangler. Det er mønsteret ved metabolsk acidose med normalt aniongap (hyperkloremisk acidose).',
       withoutAcidosis:
@@ -46,7 +48,7 @@ export default {
     },
     low: {
       withAcidosis:
-        'Et gap på {{gap}} er lavt, noe som peker mot målefeil, for få umålte anioner eller ekstra umålte kationer. Acidosen regnes som en med normalt aniongap, og trinn 5 viser årsakene til lavt gap.',
+        'Et gap på {{gap}} er lavt, noe som peker mot målefeil, for få umålte anioner eller ekstra umålte kationer. En metabolsk acidose her regnes som en med normalt aniongap, og trinn 5 viser årsakene til lavt gap.',
       withoutAcidosis:
         'Et gap på {{gap}} er lavt, noe som peker mot målefeil, for få umålte anioner eller ekstra umålte kationer. Det er ingen syre-base-forstyrrelse i seg selv; trinn 5 viser årsakene.',
       withLactate:
@@ -55,7 +57,7 @@ export default {
   },
   notes: {
     upperNormal:
-      'Gapet ligger i øvre del av området. Den som vanligvis har et lavt gap, kan allerede ha fått tilført syre, så en årsak med økt gap er ikke utelukket.',
+      'Gapet ligger i øvre del av området. Den som vanligvis har et lavt gap, kan allerede ha en opphopning av syre, så en årsak med økt gap er ikke utelukket.',
     noAlbumin:
       'Albumin er ikke oppgitt. Hypoalbuminemi krymper gapet, så en årsak med økt gap er ikke utelukket.',
   },

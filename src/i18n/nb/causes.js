@@ -39,7 +39,7 @@ export default {
     mechanism: 'Bikarbonat tapes i avføringen sammen med kalium, mens klorid holdes tilbake.',
   },
   saline: {
-    name: 'Store mengder natriumklorid',
+    name: 'Store volumer isotont saltvann',
     mechanism: 'Væsken har mer klorid enn plasma og ikke noe bikarbonat.',
   },
   tubularAcidosis: {
@@ -99,13 +99,13 @@ export default {
     mechanism: 'Demper respirasjonssenteret i hjernestammen.',
   },
   brainLesionHypoventilation: {
-    name: 'Hjerneskade',
+    name: 'Skade eller sykdom i hjernen',
     mechanism: 'Skade på eller trykk mot respirasjonssenteret reduserer ventilasjonen.',
   },
   neuromuscularWeakness: {
     name: 'Nevromuskulær svakhet',
     mechanism:
-      'Ved Guillain–Barrés syndrom, myasteni eller etter muskelrelaksantia flytter ikke musklene nok luft.',
+      'Ved Guillain–Barrés syndrom, myasteni eller etter muskelrelaksantia er respirasjonsmuskulaturen for svak.',
   },
   chestWall: {
     name: 'Toraksskade, deformitet eller pneumotoraks',
@@ -148,7 +148,7 @@ export default {
     mechanism: 'Progesteron, og stoffer som leveren ikke får fjernet, stimulerer ventilasjonen.',
   },
   brainLesionHyperventilation: {
-    name: 'Hjerneskade',
+    name: 'Skade eller sykdom i hjernen',
     mechanism: 'Irritasjon av respirasjonssenteret, eller bortfall av hemming, øker ventilasjonen.',
   },
   overVentilation: {

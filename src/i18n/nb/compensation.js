@@ -47,27 +47,29 @@ export default {
   },
   comparison: {
     'metabolic acidosis': {
-      normal: 'Ved denne HCO₃⁻ bør pCO₂ være {{expectedRange}}, og den er {{pCO2}}.',
-      high: 'Ved denne HCO₃⁻ bør pCO₂ være {{expectedRange}}, men den er {{pCO2}}: det luftes ut mindre CO₂ enn acidosen tilsier.',
-      low: 'Ved denne HCO₃⁻ bør pCO₂ være {{expectedRange}}, men den er {{pCO2}}: det luftes ut mer CO₂ enn acidosen tilsier.',
+      normal:
+        'Ved denne HCO₃⁻-verdien er forventet pCO₂ {{expectedRange}}, og målt verdi er {{workingPco2}}.',
+      high: 'Ved denne HCO₃⁻-verdien er forventet pCO₂ {{expectedRange}}, men målt verdi er {{workingPco2}}: det luftes ut mindre CO₂ enn acidosen tilsier.',
+      low: 'Ved denne HCO₃⁻-verdien er forventet pCO₂ {{expectedRange}}, men målt verdi er {{workingPco2}}: det luftes ut mer CO₂ enn acidosen tilsier.',
     },
     'metabolic alkalosis': {
-      normal: 'Ved denne HCO₃⁻ bør pCO₂ være {{expectedRange}}, og den er {{pCO2}}.',
-      high: 'Ved denne HCO₃⁻ bør pCO₂ være {{expectedRange}}, men den er {{pCO2}}: det holdes tilbake mer CO₂ enn alkalosen tilsier.',
-      low: 'Ved denne HCO₃⁻ bør pCO₂ være {{expectedRange}}, men den er {{pCO2}}: det holdes tilbake mindre CO₂ enn alkalosen tilsier.',
+      normal:
+        'Ved denne HCO₃⁻-verdien er forventet pCO₂ {{expectedRange}}, og målt verdi er {{workingPco2}}.',
+      high: 'Ved denne HCO₃⁻-verdien er forventet pCO₂ {{expectedRange}}, men målt verdi er {{workingPco2}}: det holdes tilbake mer CO₂ enn alkalosen tilsier.',
+      low: 'Ved denne HCO₃⁻-verdien er forventet pCO₂ {{expectedRange}}, men målt verdi er {{workingPco2}}: det holdes tilbake mindre CO₂ enn alkalosen tilsier.',
     },
     'respiratory acidosis': {
-      high: 'Her bør HCO₃⁻ være {{expectedRange}}, men den er {{HCO3}}, høyere enn selv den kroniske regelen gir.',
-      low: 'Her bør HCO₃⁻ være {{expectedRange}}, men den er {{HCO3}}, lavere enn selv den akutte regelen gir.',
+      high: 'Her er forventet HCO₃⁻ {{expectedRange}}, men målt verdi er {{HCO3}}, høyere enn selv den kroniske regelen gir.',
+      low: 'Her er forventet HCO₃⁻ {{expectedRange}}, men målt verdi er {{HCO3}}, lavere enn selv den akutte regelen gir.',
     },
     'respiratory alkalosis': {
-      high: 'Her bør HCO₃⁻ være {{expectedRange}}, men den er {{HCO3}}, høyere enn selv den akutte regelen gir.',
-      low: 'Her bør HCO₃⁻ være {{expectedRange}}, men den er {{HCO3}}, lavere enn selv den kroniske regelen gir.',
+      high: 'Her er forventet HCO₃⁻ {{expectedRange}}, men målt verdi er {{HCO3}}, høyere enn selv den akutte regelen gir.',
+      low: 'Her er forventet HCO₃⁻ {{expectedRange}}, men målt verdi er {{HCO3}}, lavere enn selv den kroniske regelen gir.',
     },
   },
   movedTarget: {
-    high: 'Målet er ikke lenger referanseområdet, så selv en lav eller normal {{symbol}} kan være for høy.',
-    low: 'Målet er ikke lenger referanseområdet, så selv en høy eller normal {{symbol}} kan være for lav.',
+    high: 'Her gjelder forventet område, ikke referanseområdet, så selv en lav eller normal {{symbol}} kan være for høy.',
+    low: 'Her gjelder forventet område, ikke referanseområdet, så selv en høy eller normal {{symbol}} kan være for lav.',
   },
   timeCourse: {
     acute:
@@ -76,12 +78,15 @@ export default {
       'En HCO₃⁻ på {{HCO3}} passer med den kroniske verdien, som om nyrene har hatt flere døgn på å kompensere.',
     between:
       'En HCO₃⁻ på {{HCO3}} ligger mellom akutt og kronisk verdi, som når den renale kompensasjonen er underveis, eller en akutt endring kommer oppå en kronisk.',
-    either: 'Ved denne pCO₂ ligger akutt og kronisk verdi så tett at en HCO₃⁻ på {{HCO3}} passer med begge.',
+    either:
+      'Ved denne pCO₂-verdien ligger akutt og kronisk verdi så tett at en HCO₃⁻ på {{HCO3}} passer med begge.',
   },
   conclusion: {
+    firmUnlessRetention:
+      'Etter denne regelen regnes det som en metabolsk alkalose i tillegg, men regelen kan være for streng ved langvarig retensjon.',
     asExpected: 'Lungene gjør det som er forventet, så dette trinnet finner ingen tilleggsforstyrrelse.',
-    needsHistory:
-      'Dette trinnet finner ingen tilleggsforstyrrelse, men én blodgass kan ikke skille akutt fra kronisk: det krever sykehistorie eller en tidligere blodgass.',
+    fitsRespiratory:
+      'Én prosess forklarer disse tallene, så dette trinnet finner ingen tilleggsforstyrrelse.',
     firm: 'Avviket er for stort til å være variasjon i kompensasjonen, så det foreligger også en {{secondProcess}}.',
     alreadyFound: 'Det stemmer med at trinn 1 også fant {{secondProcess}}.',
     withinMargin:
@@ -89,7 +94,7 @@ export default {
     leadPossible:
       'Siden {{process}} selv bare er mulig, er en {{secondProcess}} i tillegg heller ikke mer enn mulig.',
     beyondBound:
-      'Regelen er imidlertid en rett linje, mens virkelig kompensasjon har grenser, og denne HCO₃⁻ er forbi dem.',
+      'Regelen er imidlertid en rett linje, mens virkelig kompensasjon har grenser, og denne HCO₃⁻-verdien ligger utenfor dem.',
     noteOnly: 'Når pH er normal og bare én verdi avviker, sier regelen for lite til å gi et nytt funn.',
     mixedFits:
       'Én prosess kan forklare tallene, men når pH er normal, er en {{otherProcess}} i tillegg fortsatt mulig.',
@@ -98,6 +103,8 @@ export default {
     mixedBorderline: 'Begge verdiene ligger så nær referanseområdet at hver av prosessene bare er mulig.',
   },
   notes: {
+    timeCourse:
+      'Én blodgass kan ikke skille akutt fra kronisk: det krever sykehistorie eller en tidligere blodgass.',
     secondProcess: {
       high: '{{symbol}} ligger {{distance}} over forventet område, i retning av en tilleggsforstyrrelse: {{secondProcess}}.',
       low: '{{symbol}} ligger {{distance}} under forventet område, i retning av en tilleggsforstyrrelse: {{secondProcess}}.',
@@ -110,6 +117,7 @@ export default {
     },
   },
   calculation: {
+    misfit: { label: 'Avvik med {{process}} som hovedprosess', formula: 'Avstand / margin' },
     metabolicAcidosis: {
       label: 'Forventet pCO₂ ved metabolsk acidose (Winters’ formel)',
       formula:
@@ -151,9 +159,9 @@ export default {
   },
   cautions: {
     steadyState:
-      'Reglene forutsetter stabil tilstand og egen respirasjon. Tidlig i forløpet kan kompensasjonen være ufullstendig, og på respirator er det innstillingene som bestemmer pCO₂.',
+      'Reglene forutsetter likevekt (steady state) og spontan ventilasjon. Tidlig i forløpet kan kompensasjonen være ufullstendig, og på respirator er det innstillingene som bestemmer pCO₂.',
     partlyCompensated:
-      'Mange lærer å kalle en blodgass «delvis kompensert» når den andre verdien har endret seg, men pH fortsatt avviker, og «fullt kompensert» når pH er normal igjen. Reglene spør om noe annet: om kompensasjonen har forventet størrelse. Ved forventet kompensasjon avviker pH som regel fortsatt, så en «fullt kompensert» blodgass er en grunn til å lete etter en tilleggsforstyrrelse.',
+      'Mange lærer å kalle en blodgass «delvis kompensert» når den andre verdien har endret seg, men pH fortsatt avviker, og «fullt kompensert» når pH er normal igjen. Reglene spør om noe annet: om kompensasjonen har forventet størrelse. En «fullt kompensert» blodgass er en grunn til å lete etter en tilleggsforstyrrelse, selv om pH kan være normal ved kronisk respiratorisk acidose.',
     alkalosisVaries:
       'Kompensasjonen ved metabolsk alkalose er vanskelig å forutsi, og noen publiserte områder er videre enn det som brukes her.',
   },

@@ -26,7 +26,7 @@ export default {
   notes: {
     noGap: 'Begge listene for metabolsk acidose vises. Aniongapet, fra Na⁺, Cl⁻ og HCO₃⁻, ville skilt dem.',
     urineChloride:
-      'Klorid i urin (u-klorid), som ikke oppgis her, skiller de to listene for alkalose: under {{limits.urineChloride.threshold}} {{ionUnit}} er lavt. Nylig bruk av diuretika gjør prøven upålitelig.',
+      'Klorid i urin (u-klorid), som ikke oppgis her, skiller de to listene for alkalose: under {{limits.urineChloride.threshold}} {{ionUnit}} er lavt (alkalose som responderer på klorid). Nylig bruk av diuretika gjør prøven upålitelig.',
     serumChloride: {
       low: 'S-klorid ({{Cl}}) er under referanseområdet på {{limits.Cl.range}}. Det avgjør ikke hvilken liste som gjelder.',
       normal:

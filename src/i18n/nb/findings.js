@@ -9,13 +9,14 @@ export default {
     unclassified: 'metabolsk acidose',
     highGap: 'metabolsk acidose med økt aniongap',
     normalGap: 'metabolsk acidose med normalt aniongap',
-    bothKinds: 'metabolsk acidose med økt aniongap og hyperkloremisk komponent',
+    bothKinds: 'metabolsk acidose med økt aniongap og en komponent med normalt gap',
   },
   combinedAcidosis: {
     unclassified: 'Kombinert metabolsk og respiratorisk acidose',
     highGap: 'Kombinert metabolsk og respiratorisk acidose med økt aniongap',
     normalGap: 'Kombinert metabolsk og respiratorisk acidose med normalt aniongap',
-    bothKinds: 'Kombinert metabolsk og respiratorisk acidose med økt aniongap og hyperkloremisk komponent',
+    bothKinds:
+      'Kombinert metabolsk og respiratorisk acidose med økt aniongap og en komponent med normalt gap',
   },
   combinedAlkalosis: 'Kombinert metabolsk og respiratorisk alkalose',
   list: '{{items}} og {{lastItem}}',

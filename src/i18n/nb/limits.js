@@ -6,7 +6,7 @@ export default {
   baseline:
     'Endringer regnes fra pCO₂ {{limits.baseline.pCO2}} mmHg og HCO₃⁻ {{limits.baseline.HCO3}} {{ionUnit}}.',
   largerShift:
-    'Når begge verdiene forklarer pH, eller ingen gjør det, avgjør den største forskyvningen. Like forskyvninger regnes som metabolsk.',
+    'Når begge verdiene forklarer pH, eller ingen gjør det, avgjør den største forskyvningen. Ved lik forskyvning velges den metabolske.',
   metabolicAcidosis:
     'Metabolsk acidose: pCO₂ høyst {{limits.metabolicAcidosis.tolerance}} mmHg fra {{limits.metabolicAcidosis.slope}} × HCO₃⁻ + {{limits.metabolicAcidosis.intercept}}.',
   metabolicAlkalosis:
@@ -25,7 +25,8 @@ export default {
     'Ved normal pH er hovedprosessen den med minst avstand delt på margin; står det likt, den på samme side av {{limits.mixedLead.pHMidpoint}} som pH. Når begge verdiene er lave og pH er under {{limits.mixedLead.pHAcidSide}}, er det metabolsk acidose.',
   mixedBorderline:
     'Ved normal pH, pCO₂ {{limits.mixedBorderline.pCO2Min}}–{{limits.mixedBorderline.pCO2Max}} mmHg og HCO₃⁻ {{limits.mixedBorderline.HCO3Min}}–{{limits.mixedBorderline.HCO3Max}} {{ionUnit}} er begge prosessene bare mulige.',
-  compensationBounds: 'Kompensasjon alene holder HCO₃⁻ innenfor {{limits.compensationBounds.range}}.',
+  compensationBounds:
+    'Kompensasjon alene holder vanligvis HCO₃⁻ innenfor {{limits.compensationBounds.range}}.',
   anionGapFormula: 'Aniongap = Na⁺ − (Cl⁻ + HCO₃⁻).',
   anionGap:
     'Normalt aniongap {{limits.anionGap.normal}} ± {{limits.anionGap.tolerance}}, altså {{limits.anionGap.range}}.',

@@ -22,7 +22,7 @@ export default {
     pCO2: 'En respiratorisk acidose eller alkalose kan ligge skjult.',
     HCO3: 'En tilleggsforstyrrelse kan ligge skjult. Ingen verdi beregnes fra pH og pCO₂ i stedet.',
     Na: 'En acidose med økt aniongap kan ligge skjult, også ved normal pH.',
-    Cl: 'Tilført syre kan ikke skilles fra tapt bikarbonat, og en metabolsk tilleggsforstyrrelse kan ligge skjult.',
-    albumin: 'Hypoalbuminemi krymper gapet, så tilført syre kan bli oversett eller undervurdert.',
+    Cl: 'Opphopet syre kan ikke skilles fra tapt bikarbonat, og en metabolsk tilleggsforstyrrelse kan ligge skjult.',
+    albumin: 'Hypoalbuminemi krymper gapet, så opphopet syre kan bli oversett eller undervurdert.',
   },
 };

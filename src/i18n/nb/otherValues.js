@@ -5,8 +5,8 @@ export default {
     high: 'pO₂ er over referanseområdet, som ved oksygentilførsel eller hyperventilasjon.',
   },
   BE: {
-    low: 'Det er underskudd av base: en metabolsk acidose, eller renal kompensasjon for en vedvarende respiratorisk alkalose.',
-    high: 'Det er overskudd av base: en metabolsk alkalose, eller renal kompensasjon for en vedvarende respiratorisk acidose.',
+    low: 'BE er under referanseområdet, som ved metabolsk acidose eller vedvarende respiratorisk alkalose. Trinnene bruker ikke BE.',
+    high: 'BE er over referanseområdet, som ved metabolsk alkalose eller vedvarende respiratorisk acidose. Trinnene bruker ikke BE.',
   },
   K: {
     low: 'Kalium er under referanseområdet. Tap via tarm eller nyrer senker det, og alkalemi flytter det inn i cellene.',

@@ -2,7 +2,7 @@ export default {
   title: 'Primærforstyrrelse',
   question: 'Hvilken vei har pH gått, og hvilken verdi forklarer det?',
   skipped:
-    'Dette trinnet trenger {{absent}}. pH viser hvilken vei balansen har tippet, og pCO₂ viser om ventilasjonen forklarer det.',
+    'Dette trinnet trenger {{absent}}. pH viser hvilken vei balansen er forskjøvet, og pCO₂ viser om ventilasjonen forklarer det.',
   state: { low: 'acidemi', normal: 'normal', high: 'alkalemi' },
   verdict: { unexplained: 'Kan ikke fastslås', noneAbnormal: 'Ingen forstyrrelse på dette trinnet' },
   rule: {
@@ -24,7 +24,7 @@ export default {
   reasoning: {
     oneExplains: {
       'metabolic acidosis':
-        'En pH på {{pH}} er acidemi, og lav HCO₃⁻ ({{HCO3}}) forklarer den. Bikarbonat faller når det forbrukes til å bufre tilført syre, eller tapes via tarm eller nyrer.',
+        'En pH på {{pH}} er acidemi, og lav HCO₃⁻ ({{HCO3}}) forklarer den. Bikarbonat faller når det forbrukes til å bufre et overskudd av syre, eller tapes via tarm eller nyrer.',
       'metabolic alkalosis':
         'En pH på {{pH}} er alkalemi, og høy HCO₃⁻ ({{HCO3}}) forklarer den. Bikarbonat stiger ved tap av syre eller tilførsel av base, og holder seg høyt når nyrene ikke får skilt ut overskuddet.',
       'respiratory acidosis':
@@ -54,7 +54,7 @@ export default {
     },
     bothAbnormal: {
       sameDirection:
-        'pH ({{pH}}) er normal selv om både pCO₂ ({{pCO2}}) og HCO₃⁻ ({{HCO3}}) avviker. De har gått samme vei, så forholdet mellom dem, som bestemmer pH, er nesten uendret. Kompensasjon bringer sjelden pH helt tilbake, så dette kan være to motsatte prosesser; trinn 2 tester begge.',
+        'pH ({{pH}}) er normal selv om både pCO₂ ({{pCO2}}) og HCO₃⁻ ({{HCO3}}) avviker. De har gått samme vei, så forholdet mellom dem, som bestemmer pH, er nesten uendret. En kronisk respiratorisk forstyrrelse kan gi dette alene, men det kan også to motsatte prosesser; trinn 2 tester begge.',
       oppositeDirections:
         'pH ({{pH}}) er normal selv om både pCO₂ ({{pCO2}}) og HCO₃⁻ ({{HCO3}}) avviker. De har gått hver sin vei, noe som burde gitt unormal pH, så kontroller verdiene mot utskriften. Trinn 2 tester begge prosessene slik de er oppgitt.',
     },
@@ -68,7 +68,7 @@ export default {
       complete:
         'pH, pCO₂ og HCO₃⁻ er alle innenfor referanseområdet, så dette trinnet gir ingen funn. Tolkningen stopper ikke her: prosesser som trekker hver sin vei, kan oppheve hverandre i alle tre verdiene. Aniongapet i trinn 3 kan likevel avsløre dem.',
       withoutHco3:
-        'pH og pCO₂ er innenfor referanseområdet, så dette trinnet gir ingen funn. Uten HCO₃⁻ kalles ikke blodgassen normal, for den metabolske siden er ikke sett.',
+        'pH og pCO₂ er innenfor referanseområdet, så dette trinnet gir ingen funn. Uten HCO₃⁻ kalles ikke blodgassen normal, for den metabolske siden er ikke vurdert.',
     },
   },
   cautions: {

@@ -53,7 +53,7 @@ export default {
     title: 'Forkaste ulagrede verdier?',
     message: 'Det du har lagt inn her, er ikke lagret.',
     discard: 'Forkast',
-    stay: 'Fortsett',
+    stay: 'Fortsett å redigere',
   },
   full: {
     title: 'Ikke plass til flere blodgasser',

@@ -27,13 +27,17 @@ export default {
     },
     anionGap: {
       prompt: 'Hva viser aniongapet? Juster for albumin hvis det er oppgitt.',
-      options: { high: 'Økt gap: syre er tilført', normal: 'Normalt gap eller grenseverdi', low: 'Lavt gap' },
+      options: {
+        high: 'Økt gap: syre har hopet seg opp',
+        normal: 'Normalt gap eller grenseverdi',
+        low: 'Lavt gap',
+      },
     },
     delta: {
       prompt: 'Sammenlign økningen i gapet med fallet i HCO₃⁻. Hva viser det?',
       options: {
         highGapAlone: 'Acidose med økt gap og ingen annen metabolsk prosess',
-        normalGapToo: 'Acidose med både økt og normalt gap',
+        normalGapToo: 'Både acidose med økt gap og acidose med normalt gap',
         alkalosisToo: 'Acidose med økt gap og metabolsk alkalose',
         addsNothing: 'Sammenligningen tilfører ingenting her',
       },

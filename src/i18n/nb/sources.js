@@ -8,7 +8,7 @@ export default {
   convention: 'undervisningskonvensjon',
   conventionCitation: 'Undervisningskonvensjon. Nærmeste publiserte: {{nearestRule}} ({{sources}})',
   conventionExplanation:
-    'Dette er en undervisningskonvensjon: vi har ikke sett akkurat denne regelen i noe tidsskrift eller noen lærebok. Verkene nedenfor har den nærmeste publiserte.',
+    'Dette er en undervisningskonvensjon: vi har ikke sett akkurat denne regelen i noe tidsskrift eller noen lærebok, og noen av disse grensene er Trinns egne. Verkene nedenfor har den nærmeste publiserte.',
   nearestRule: {
     largerShift: 'pCO₂ og HCO₃⁻ som går hver sin vei, taler for blandet forstyrrelse',
     metabolicAlkalosis: '0,7 × HCO₃⁻ + 20 ± 5',
@@ -23,6 +23,7 @@ export default {
     gapWithPotassium: '6–17 eller 10–16 med kalium',
     deltaBaselines: 'utgangsverdier på 15 og 25',
     deltaBands: 'et delta-gap utenfor ± 6 taler for en metabolsk tilleggsforstyrrelse',
+    deltaGap: 'et delta-gap over 6, regnet fra utgangsverdiene 15 og 25',
     lacticAcidosis: 'laktacidose er laktat over 4 mmol/L',
     consistency: 'apparatene beregner HCO₃⁻ fra pH og pCO₂',
   },
@@ -32,7 +33,7 @@ export default {
       'Kompensasjon som mangler eller har feil størrelse, betyr en tilleggsforstyrrelse. Fraråder begrepene delvis og full kompensasjon.',
     albert1967: 'Winters’ formel: ved metabolsk acidose er forventet pCO₂ 1,5 × HCO₃⁻ + 8 ± 2 mmHg.',
     berend2014:
-      'Den trinnvise metoden, normal pH på 7,40 ± 0,02, og at kompensasjonen ved metabolsk alkalose er vanskelig å forutsi.',
+      'Den trinnvise metoden, normal pH på 7,40 ± 0,02, at pH kan være normal ved kronisk respiratorisk acidose, og at kompensasjonen ved metabolsk alkalose er vanskelig å forutsi.',
     berlin2012:
       'Grenser for P/F-ratio ved 300, 200 og 100 mmHg. Syndromet som defineres, krever flere kriterier som en blodgass ikke viser.',
     byrne2014:
