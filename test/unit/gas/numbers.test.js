@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { formatNumber, parseNumber, roundToDecimals } from '../../../src/gas';
+import { formatNumber, parseNumber, roundToDecimals, toggleSign } from '../../../src/gas';
 
 test.each([
   ['7,25', 7.25],
@@ -55,4 +55,14 @@ test.each([
   [-0.04, 1, 0],
 ])('roundToDecimals rounds %d to %d decimals as %d', (value, decimals, expected) => {
   expect(roundToDecimals(value, decimals)).toBe(expected);
+});
+
+test.each([
+  ['8,5', '−8,5'],
+  ['−8,5', '8,5'],
+  ['-3', '3'],
+  ['+3', '−3'],
+  ['', '−'],
+])('toggleSign turns %j into %j', (text, expected) => {
+  expect(toggleSign(text)).toBe(expected);
 });
