@@ -41,7 +41,7 @@ const styles = StyleSheet.create({
   button: { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '100%' },
   filled: {
     minHeight: 48,
-    paddingHorizontal: 10,
+    paddingHorizontal: 8,
     paddingVertical: 6,
     borderWidth: 1,
     borderRadius: CONTROL_RADIUS,

@@ -7,7 +7,7 @@ import { useLanguage, usePalette } from '../hooks';
 import { Icon } from './Icon';
 import { Column, Row } from './Layout';
 import { ListItem } from './ListItem';
-import { LEVEL_APPEARANCE } from './Pill';
+import { LEVEL_APPEARANCE } from './LevelPill';
 import { Typography } from './Typography';
 
 function PhTile({ text, level }) {

@@ -2,6 +2,8 @@ import { getI18n } from '../i18n';
 
 // Used only to divide blocks between the two columns; the renderer measures the real height.
 const CHARACTERS_PER_LINE = 50;
+const MAX_SINGLE_COLUMN_LINE_COUNT = 10;
+const MAX_FULL_CALCULATION_COUNT = 3;
 
 function estimateLineCount(blocks) {
   const lines = blocks
@@ -13,11 +15,10 @@ function estimateLineCount(blocks) {
 }
 
 function splitIntoColumns(blocks) {
+  if (estimateLineCount(blocks) <= MAX_SINGLE_COLUMN_LINE_COUNT) return [blocks];
   const splits = blocks.map((_, index) => [blocks.slice(0, index + 1), blocks.slice(index + 1)]);
   const getTallerColumn = (columns) => Math.max(...columns.map(estimateLineCount));
-  const [mostEvenSplit = []] = splits.sort(
-    (first, second) => getTallerColumn(first) - getTallerColumn(second),
-  );
+  const [mostEvenSplit] = splits.sort((first, second) => getTallerColumn(first) - getTallerColumn(second));
   return mostEvenSplit.filter((column) => column.length > 0);
 }
 
@@ -37,23 +38,30 @@ function createOpeningSlide({ enteredValues, sampleWarning }, t) {
   };
 }
 
+function createCalculationBlocks(calculations) {
+  if (calculations.length > MAX_FULL_CALCULATION_COUNT) {
+    return calculations.map(({ label, working }) => ({ heading: label, strongText: working }));
+  }
+  return calculations.map(({ label, formula, working, converted }) => ({
+    heading: label,
+    text: formula,
+    strongText: working,
+    footnote: converted,
+  }));
+}
+
 function createStepSlide(step, t) {
   const inputs = Object.values(step.inputs);
   const blocks = [
     inputs.length > 0 && { heading: t('analysis.sections.inputs'), text: inputs.map(formatInput).join('\n') },
     step.status !== 'assessed' && { text: step.text },
-    ...step.calculations.map(({ label, formula, working, converted }) => ({
-      heading: label,
-      text: formula,
-      strongText: working,
-      footnote: converted,
-    })),
+    ...createCalculationBlocks(step.calculations),
     ...step.tables.map(({ title, causes }) => ({
       heading: title,
       text: causes.map((cause) => cause.name).join(' · '),
     })),
     ...(step.tables.length > 0 ? [] : step.notes.map(({ text }) => ({ text }))),
-    step.limit && { heading: t('analysis.sections.limits'), text: step.limit },
+    step.bar && { heading: t('analysis.sections.limits'), text: step.bar.description },
   ];
   return {
     caption: t('analysis.stepTitle', { number: step.number, title: step.title }),

@@ -21,11 +21,9 @@ export function createSeriesStore(dependencies, casesStore) {
       setMembership(caseIds, record.id);
       return record.id;
     },
-    /** Returns false, and changes nothing, when the series is full. */
+    /** Changes nothing when the series is full. */
     addToSeries(seriesId, caseId) {
-      if (listMemberIds(seriesId).length >= SERIES_SIZE.max) return false;
-      setMembership([caseId], seriesId);
-      return true;
+      if (listMemberIds(seriesId).length < SERIES_SIZE.max) setMembership([caseId], seriesId);
     },
     removeFromSeries(seriesId, caseId) {
       if (listMemberIds(seriesId).length <= SERIES_SIZE.min) get().deleteSeries(seriesId);

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { Row } from '../Layout';
-import { LevelPill } from '../Pill';
+import { LevelPill } from '../LevelPill';
 import { Typography } from '../Typography';
 
 export function ValueLine({ symbol, text, equivalent, level, isAbsent }) {

@@ -24,13 +24,9 @@ export function createStep(key, { limitIds = [], calculations = [], ...fields },
     calculations,
     limits: limitIds.map((limitId) => describeLimit(limitId, context)),
   };
+  const causes = step.tables.flatMap((table) => table.causes);
   const citedNotes = step.notes.filter((note) => note.citation);
-  const citedItems = [
-    ...citedNotes,
-    ...calculations,
-    ...step.limits,
-    ...step.tables.flatMap((table) => table.causes),
-  ];
+  const citedItems = causes.length > 0 ? causes : [...calculations, ...step.limits, ...citedNotes];
   return {
     ...step,
     key,

@@ -1,16 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Icon, Touchable, Typography } from '../../../components';
 import { ROUTE_NAMES } from '../../../constants';
 import { useCaseGroups } from '../../../hooks';
 
+const MIN_BUTTON_WIDTH = 64;
+
 function ToolbarButton({ name, icon, ...touchableProps }) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   return (
-    <Touchable style={styles.button} {...touchableProps}>
+    <Touchable style={[styles.button, { flexBasis: MIN_BUTTON_WIDTH * fontScale }]} {...touchableProps}>
       <Icon name={icon} size={22} />
-      <Typography variant="tag">{t(`analysis.actions.${name}`)}</Typography>
+      <Typography variant="tag" style={styles.label}>
+        {t(`analysis.actions.${name}`)}
+      </Typography>
     </Touchable>
   );
 }
@@ -59,4 +64,7 @@ export function AnalysisActions({ gasCase }) {
   );
 }
 
-const styles = StyleSheet.create({ button: { flexGrow: 1, alignItems: 'center', gap: 2 } });
+const styles = StyleSheet.create({
+  button: { flexGrow: 1, alignItems: 'center', gap: 2, alignSelf: 'stretch', justifyContent: 'flex-start' },
+  label: { textAlign: 'center' },
+});

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 // The package's root entry throws unless a gradient package is installed.
 import { LineChart } from 'react-native-gifted-charts/dist/LineChart';
 import { CardSection, Heading, Typography } from '../../../components';
@@ -9,11 +9,14 @@ import { usePalette } from '../../../hooks';
 
 const PLOT_HEIGHT = 120;
 const AXIS_WIDTH = 40;
+const AXIS_FONT_SIZE = 14;
 const MIN_COLUMN_WIDTH_FOR_VALUES = 38;
 const MIN_COLUMN_WIDTH_FOR_EVERY_NUMBER = 20;
 
 function Plot({ points, axisLabels, columnWidth, plotWidth }) {
   const palette = usePalette();
+  // The axis has a fixed width, so its labels must not grow with the system's text size.
+  const axisFontSize = AXIS_FONT_SIZE / useWindowDimensions().fontScale;
   // Spacing is set per point, so that a gas without this value leaves its column empty.
   const data = points.map(({ position, caseIndex }, index) => ({
     value: position * PLOT_HEIGHT,
@@ -31,7 +34,7 @@ function Plot({ points, axisLabels, columnWidth, plotWidth }) {
       noOfSections={axisLabels.length - 1}
       yAxisLabelTexts={axisLabels}
       yAxisLabelWidth={AXIS_WIDTH}
-      yAxisTextStyle={[styles.axisLabel, { color: palette.muted }]}
+      yAxisTextStyle={{ color: palette.muted, fontFamily: FONT_FAMILIES.regular, fontSize: axisFontSize }}
       yAxisThickness={0}
       xAxisColor={palette.controlOutline}
       xAxisLabelsHeight={0}
@@ -107,7 +110,6 @@ export function TrendChart({ chart, caseCount, onSelect }) {
 
 const styles = StyleSheet.create({
   chart: { height: PLOT_HEIGHT + 58, overflow: 'hidden' },
-  axisLabel: { fontFamily: FONT_FAMILIES.regular, fontSize: 14 },
   column: { position: 'absolute', top: 0, bottom: 0, paddingTop: PLOT_HEIGHT + 16, alignItems: 'center' },
   pointLabel: { width: MIN_COLUMN_WIDTH_FOR_VALUES, textAlign: 'center', pointerEvents: 'none' },
   pressed: { opacity: 0.55 },

@@ -11,21 +11,18 @@ export const LEVEL_APPEARANCE = {
   high: { icon: 'arrow-up', tone: 'accent' },
 };
 
-export function Pill({ label, icon, tone = 'accent' }) {
+export function LevelPill({ level }) {
+  const { t } = useTranslation();
   const palette = usePalette();
+  const { icon, tone } = LEVEL_APPEARANCE[level];
   return (
     <Row gap={3} style={[styles.pill, { backgroundColor: palette[`${tone}Tint`] }]}>
-      {icon && <Icon name={icon} tone={tone} size={14} />}
+      <Icon name={icon} tone={tone} size={14} />
       <Typography variant="tag" tone={tone}>
-        {label}
+        {t(`analysis.level.${level}`)}
       </Typography>
     </Row>
   );
-}
-
-export function LevelPill({ level }) {
-  const { t } = useTranslation();
-  return <Pill label={t(`analysis.level.${level}`)} {...LEVEL_APPEARANCE[level]} />;
 }
 
 const styles = StyleSheet.create({
