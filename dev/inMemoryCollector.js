@@ -1,4 +1,4 @@
-/** A stand-in for the collector client that records requests instead of sending them. */
+/** A fake of the collector client that records requests instead of sending them. */
 export function createInMemoryCollector() {
   const recordedBatches = [];
   const recordedReports = [];

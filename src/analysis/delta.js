@@ -17,7 +17,7 @@ const EMPTY_RESULT = {
   uncorrectedRatio: null,
   nearEdge: null,
   deltaGap: null,
-  doubt: null,
+  uncertaintyReason: null,
   isAlreadyFound: false,
   hasNormalGapPart: false,
   findings: [],
@@ -39,7 +39,7 @@ function findNearEdge(ratio) {
 }
 
 /** Returns why an added metabolic alkalosis is only possible, or null when it is firm. */
-function findAlkalosisDoubt(deltaGap, { pCO2 }, gapStep) {
+function findUncertaintyReason(deltaGap, { pCO2 }, gapStep) {
   if (gapStep.support === 'weak') return 'weakGap';
   if (pCO2 === null) return 'pco2Absent';
   if (pCO2 > LIMITS.pCO2.max) return 'pco2High';
@@ -51,12 +51,12 @@ function assessAddedAlkalosis(values, gapStep, earlierFindings) {
     gapStep.gapInUse - LIMITS.anionGap.normal - (LIMITS.baseline.HCO3 - values.HCO3),
   );
   const isAlreadyFound = hasFirmFinding(earlierFindings, METABOLIC_ALKALOSIS);
-  const doubt = isAlreadyFound ? null : findAlkalosisDoubt(deltaGap, values, gapStep);
+  const uncertaintyReason = isAlreadyFound ? null : findUncertaintyReason(deltaGap, values, gapStep);
   return {
     deltaGap,
-    doubt,
+    uncertaintyReason,
     isAlreadyFound,
-    findings: [{ process: METABOLIC_ALKALOSIS, possible: doubt !== null }],
+    findings: [{ process: METABOLIC_ALKALOSIS, possible: uncertaintyReason !== null }],
   };
 }
 

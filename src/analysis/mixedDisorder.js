@@ -7,11 +7,14 @@ function chooseLeadTest(metabolicTest, respiratoryTest, { pH }, levels) {
   if (levels.pCO2 === 'low' && levels.HCO3 === 'low' && pH < LIMITS.mixedLead.pHAcidSide) {
     return { test: metabolicTest, leadReason: 'acidSide' };
   }
-  const misfitDifference = removeFloatError(
+  const relativeDistanceDifference = removeFloatError(
     metabolicTest.distance / metabolicTest.margin - respiratoryTest.distance / respiratoryTest.margin,
   );
-  if (misfitDifference !== 0) {
-    return { test: misfitDifference < 0 ? metabolicTest : respiratoryTest, leadReason: 'closerFit' };
+  if (relativeDistanceDifference !== 0) {
+    return {
+      test: relativeDistanceDifference < 0 ? metabolicTest : respiratoryTest,
+      leadReason: 'closerFit',
+    };
   }
   const testsOnPhSide = [metabolicTest, respiratoryTest].filter(
     (test) => isAcidosis(test.process) === pH < LIMITS.mixedLead.pHMidpoint,

@@ -45,7 +45,7 @@ function composeTitle(interpretation, possibleNames, t) {
   };
 }
 
-/** Returns the `title` with the firm findings, and a quieter `possibleLine`, or null, with the possible ones. */
+/** Returns the `title` with the firm findings, and a secondary `possibleLine`, or null, with the possible ones. */
 export function describeHeadline(interpretation, language) {
   const { t } = getI18n(language);
   const possibleNames = interpretation.findings

@@ -68,7 +68,7 @@ function buildGapQuestion({ anionGap }) {
 }
 
 function buildDeltaQuestion({ anionGap, delta }) {
-  const isPossible = delta.doubt !== null;
+  const isPossible = delta.uncertaintyReason !== null;
   const neighbouringOutcomes = delta.nearEdge && !delta.isAlreadyFound ? delta.nearEdge.outcomes : [];
   const fairAnswers = [
     ...neighbouringOutcomes.map((outcome) => DELTA_ANSWERS[outcome]),

@@ -1,3 +1,3 @@
 import { Linking } from 'react-native';
 
-export const systemSettings = { canOpen: true, open: () => Linking.openSettings() };
+export const systemSettings = { canOpen: true, openSettings: () => Linking.openSettings() };

@@ -19,7 +19,7 @@ export function createStores(services) {
 
   const persistedStores = [settings, cases, series, reports];
   const hydrateAll = () => Promise.all(persistedStores.map((store) => store.persist.rehydrate()));
-  const synchroniseAll = () => Promise.all(persistedStores.map((store) => store.synchronise()));
+  const synchroniseAll = () => Promise.all(persistedStores.map((store) => store.synchroniseState()));
 
   async function clearAllData() {
     // A write that is still pending would otherwise restore data after it was cleared.

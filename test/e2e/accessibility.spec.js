@@ -1,6 +1,6 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test } from '@playwright/test';
-import { visitEveryScreen } from './support/screenTour';
+import { visitEveryScreen } from './support/allScreens';
 
 const SETTINGS_VARIANTS = [
   { language: 'en', appearance: 'light', gasUnit: 'mmHg' },

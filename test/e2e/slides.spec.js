@@ -24,10 +24,10 @@ function measureImage(page, png) {
     const { width, height } = image;
     const context = new OffscreenCanvas(width, height).getContext('2d');
     context.drawImage(image, 0, 0);
-    const lastInkIndex = context
+    const lastDarkChannelIndex = context
       .getImageData(0, 0, width, height)
       .data.findLastIndex((channel) => channel < 200);
-    return { width, height, bottomMargin: height - Math.ceil(lastInkIndex / 4 / width) };
+    return { width, height, bottomMargin: height - Math.ceil(lastDarkChannelIndex / 4 / width) };
   }, Buffer.from(png).toString('base64'));
 }
 

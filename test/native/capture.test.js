@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { PHOTO_URI, setCameraPermission } from '../support/cameraStandIn';
+import { PHOTO_URI, setCameraPermission } from '../support/cameraMock';
 import { enterValues, flushUpdates, pressById, pressLabel, pressText, renderApp } from '../support/renderApp';
 
 jest.useFakeTimers();
@@ -58,7 +58,7 @@ describe('Scan', () => {
     setCameraPermission(false);
     await pressById('add-scan');
     await pressText('Open Settings');
-    expect(services.systemSettings.open).toHaveBeenCalled();
+    expect(services.systemSettings.openSettings).toHaveBeenCalled();
   });
 
   test('without a native recogniser, Paste is offered instead', async () => {

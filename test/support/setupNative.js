@@ -5,4 +5,4 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
-jest.mock('expo-camera', () => jest.requireActual('./cameraStandIn'));
+jest.mock('expo-camera', () => jest.requireActual('./cameraMock'));

@@ -13,7 +13,7 @@ export function createInMemoryStorage(initialEntries = {}) {
   };
 }
 
-/** Returns a stand-in for every service. The storage starts with `storageEntries`. */
+/** Returns a fake of every service. The storage starts with `storageEntries`. */
 export function createTestServices(storageEntries = createStorageEntries()) {
   return {
     storage: createInMemoryStorage(storageEntries),
@@ -30,7 +30,7 @@ export function createTestServices(storageEntries = createStorageEntries()) {
     photoLibrary: { pickImage: jest.fn(async () => 'file:///cache/ImagePicker/slip.png') },
     recogniser: { isAvailable: jest.fn(() => true), recognise: jest.fn(async () => []) },
     sharing: { canSharePdf: true, shareImages: jest.fn(), sharePdf: jest.fn() },
-    systemSettings: { canOpen: true, open: jest.fn() },
+    systemSettings: { canOpen: true, openSettings: jest.fn() },
   };
 }
 

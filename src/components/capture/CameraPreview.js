@@ -17,7 +17,8 @@ function CameraUnavailableNotice({ title, reason }) {
   const { t } = useTranslation();
   const { systemSettings } = useServices();
   const [showsInstructions, setShowsInstructions] = useState(false);
-  const openSettings = () => (systemSettings.canOpen ? systemSettings.open() : setShowsInstructions(true));
+  const openSettings = () =>
+    systemSettings.canOpen ? systemSettings.openSettings() : setShowsInstructions(true);
   return (
     <Notice tone="warning" title={title} text={reason}>
       <Row wraps gap={8}>

@@ -41,16 +41,16 @@ function describeReasoning({ primary, compensation }, parameters, { t }) {
   const { test, leadReason } = compensation;
   const differsFromReferenceLevel =
     test.level !== 'normal' && test.level !== primary.levels[test.expected.analyte];
-  const describe = (key) => t(`compensation.${key}`, parameters);
+  const translateKey = (key) => t(`compensation.${key}`, parameters);
   const comparisonKey = test.timeCourse
     ? `timeCourse.${test.timeCourse}`
     : `comparison.${test.process}.${test.level}`;
   return joinSentences([
-    leadReason && describe(`leadReason.${leadReason}`),
-    describe(`mechanism.${test.process}`),
-    describe(comparisonKey),
-    !leadReason && differsFromReferenceLevel && describe(`movedTarget.${test.level}`),
-    describe(`conclusion.${getConclusionKey(compensation)}`),
+    leadReason && translateKey(`leadReason.${leadReason}`),
+    translateKey(`mechanism.${test.process}`),
+    translateKey(comparisonKey),
+    !leadReason && differsFromReferenceLevel && translateKey(`movedTarget.${test.level}`),
+    translateKey(`conclusion.${getConclusionKey(compensation)}`),
   ]);
 }
 

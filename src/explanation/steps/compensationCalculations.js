@@ -81,11 +81,11 @@ function describeTestCalculations(test, values, context) {
   return test.level === 'normal' ? expectedValues : [...expectedValues, describeDistance(test, context)];
 }
 
-function describeMisfit({ process, distance, margin }, context) {
+function describeRelativeDistance({ process, distance, margin }, context) {
   const printExpression = createExpressionTag(context);
   return describeCalculation(
     {
-      key: 'compensation.calculation.misfit',
+      key: 'compensation.calculation.relativeDistance',
       parameters: { process: context.t(`findings.process.${process}`) },
       limitId: 'secondProcessMargin',
       expression: printExpression`${distance} / ${margin}`,
@@ -100,5 +100,5 @@ export function describeCompensationCalculations({ test, alternativeTest, leadRe
   const tests = [test, alternativeTest].filter(Boolean);
   const calculations = tests.flatMap((item) => describeTestCalculations(item, values, context));
   if (!leadReason || leadReason === 'acidSide' || test.distance === 0) return calculations;
-  return [...calculations, ...tests.map((item) => describeMisfit(item, context))];
+  return [...calculations, ...tests.map((item) => describeRelativeDistance(item, context))];
 }

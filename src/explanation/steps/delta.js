@@ -69,7 +69,7 @@ function listNotes(values, { nearEdge, deltaGap, hasNormalGapPart }, { support }
 
 export function explainDelta({ values, steps: { anionGap, delta } }, context) {
   const { t } = context;
-  const { outcome, ratio, deltaGap, doubt, isAlreadyFound } = delta;
+  const { outcome, ratio, deltaGap, uncertaintyReason, isAlreadyFound } = delta;
   if (outcome === 'skipped') {
     return createSkippedStep(
       'delta',
@@ -83,7 +83,7 @@ export function explainDelta({ values, steps: { anionGap, delta } }, context) {
   const usesBands = anionGap.level === 'high' && ratio !== null;
   const parameters = {
     ratio: ratio === null ? null : context.formatDecimal(ratio),
-    alkalosis: t(`delta.addedAlkalosis.${doubt ? 'possible' : firmKey}`),
+    alkalosis: t(`delta.addedAlkalosis.${uncertaintyReason ? 'possible' : firmKey}`),
   };
   return createStep(
     'delta',
@@ -94,7 +94,7 @@ export function explainDelta({ values, steps: { anionGap, delta } }, context) {
       text: joinSentences([
         t('delta.principle'),
         t(`delta.reasoning.${outcome}`, parameters),
-        addsAlkalosis && t(`delta.certainty.${doubt ?? firmKey}`),
+        addsAlkalosis && t(`delta.certainty.${uncertaintyReason ?? firmKey}`),
       ]),
       result: ratio,
       notes: listNotes(values, delta, anionGap, context),

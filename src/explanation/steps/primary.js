@@ -78,27 +78,27 @@ function describeReasoning({ branch, lead, levels, findings }, { t }) {
     symbol: lead && t(`analytes.symbol.${isMetabolic(lead) ? 'HCO3' : 'pCO2'}`),
     otherSymbol: lead && t(`analytes.symbol.${otherAnalyte}`),
   };
-  const describe = (key) => t(`primary.reasoning.${key}`, parameters);
+  const translateKey = (key) => t(`primary.reasoning.${key}`, parameters);
 
   switch (branch) {
     case 'oneExplains':
       return joinSentences([
-        describe(`oneExplains.${lead}`),
-        describe(`otherValue.${levels[otherAnalyte] ?? 'absent'}`),
+        translateKey(`oneExplains.${lead}`),
+        translateKey(`otherValue.${levels[otherAnalyte] ?? 'absent'}`),
       ]);
     case 'bothExplain':
-      return joinSentences([describe(`bothExplain.${levels.pH}`), describe('leadByShift')]);
+      return joinSentences([translateKey(`bothExplain.${levels.pH}`), translateKey('leadByShift')]);
     case 'byElimination':
-      return describe(findings[0].possible ? 'byElimination.possible' : 'byElimination.firm');
+      return translateKey(findings[0].possible ? 'byElimination.possible' : 'byElimination.firm');
     case 'bothAbnormal':
-      return describe(
+      return translateKey(
         levels.pCO2 === levels.HCO3 ? 'bothAbnormal.sameDirection' : 'bothAbnormal.oppositeDirections',
       );
     case 'oneAbnormal':
     case 'noneAbnormal':
-      return describe(levels.HCO3 === null ? `${branch}.withoutHco3` : `${branch}.complete`);
+      return translateKey(levels.HCO3 === null ? `${branch}.withoutHco3` : `${branch}.complete`);
     default:
-      return describe(branch);
+      return translateKey(branch);
   }
 }
 

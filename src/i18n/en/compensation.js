@@ -110,7 +110,10 @@ export default {
     },
   },
   calculation: {
-    misfit: { label: 'Misfit of {{process}} as the lead', formula: 'Distance / margin' },
+    relativeDistance: {
+      label: 'Relative distance with {{process}} as the lead',
+      formula: 'Distance / margin',
+    },
     metabolicAcidosis: {
       label: 'Expected pCO₂ in metabolic acidosis (Winters’ formula)',
       formula:

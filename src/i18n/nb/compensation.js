@@ -117,7 +117,10 @@ export default {
     },
   },
   calculation: {
-    misfit: { label: 'Avvik med {{process}} som hovedprosess', formula: 'Avstand / margin' },
+    relativeDistance: {
+      label: 'Relativ avstand med {{process}} som hovedprosess',
+      formula: 'Avstand / margin',
+    },
     metabolicAcidosis: {
       label: 'Forventet pCO₂ ved metabolsk acidose (Winters’ formel)',
       formula:

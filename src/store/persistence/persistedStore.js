@@ -3,7 +3,7 @@ import { persist } from 'zustand/middleware';
 import { FORMAT_VERSION } from './storedFormat';
 import { createSynchroniser } from './synchroniser';
 
-/** Returns a zustand store persisted under `key`, with `synchronise()` and `resetState()` added to it. */
+/** Returns a zustand store persisted under `key`, with `synchroniseState()` and `resetState()` added to it. */
 export function createPersistedStore({ key, layout, createActions }, { services, storageStatus }) {
   const synchroniser = createSynchroniser({
     key,
@@ -21,7 +21,7 @@ export function createPersistedStore({ key, layout, createActions }, { services,
       partialize: (state) => layout.fromEntries(layout.toEntries(state)),
       storage: {
         async getItem() {
-          await synchroniser.synchronise();
+          await synchroniser.synchroniseState();
           return { version: FORMAT_VERSION, state: synchroniser.getState() };
         },
         setItem: (_name, { state }) => synchroniser.saveState(state),
@@ -31,7 +31,7 @@ export function createPersistedStore({ key, layout, createActions }, { services,
 
   return {
     ...store,
-    synchronise: synchroniser.synchronise,
+    synchroniseState: synchroniser.synchroniseState,
     resetState: () => store.setState(synchroniser.resetState()),
   };
 }

@@ -49,7 +49,7 @@ export function createSynchroniser({ key, layout, storage, storageStatus, onMerg
     }
   }
 
-  function synchronise() {
+  function synchroniseState() {
     queue = queue.then(readThenWrite);
     return queue;
   }
@@ -57,13 +57,13 @@ export function createSynchroniser({ key, layout, storage, storageStatus, onMerg
   resetState();
 
   return {
-    synchronise,
+    synchroniseState,
     resetState,
     getState: () => localState,
     saveState(state) {
       if (diffStates(localState, state, layout).isEmpty) return;
       localState = state;
-      synchronise();
+      synchroniseState();
     },
   };
 }
