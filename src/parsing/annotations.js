@@ -6,10 +6,13 @@ import { createTypeTest, isNumber, isTime } from './tokens';
 const FLOW_PREPOSITION = /^(?:on|på|med|with)$/i;
 
 const isGasContext = createTypeTest('panelName', 'sampleWord');
+// A bare "L" is tokenised as the flag for "low".
+const canBeOxygenUnit = createTypeTest('percent', 'foreignUnit', 'flag');
 
 function listTimeTokens(tokens) {
   const birthDateIndex = tokens.findIndex((token) => token.type === 'birthDate');
-  const birthDateToken = birthDateIndex < 0 ? undefined : tokens.slice(birthDateIndex).find(isTime);
+  if (birthDateIndex < 0) return tokens.filter(isTime);
+  const birthDateToken = tokens.slice(birthDateIndex).find(isTime);
   return tokens.filter((token) => isTime(token) && token !== birthDateToken);
 }
 
@@ -43,14 +46,26 @@ function readOxygenPhrase(tokens, index) {
   const token = tokens[index];
   if (token.type === 'roomAir')
     return token.text.length > 2 || isNumber(tokens[index - 1]) ? FIO2_LIMITS.min : undefined;
-  const [unitToken, nounToken] = [tokens[index + 1], tokens[index + 2]];
-  if (!isNumber(token) || !unitToken) return undefined;
+  if (!isNumber(token) || !canBeOxygenUnit(tokens[index + 1])) return undefined;
 
+  const unitToken = tokens[index + 1];
+  const nounToken = tokens[index + 2];
   const followsPreposition = FLOW_PREPOSITION.test(tokens[index - 1]?.text ?? '');
   if (unitToken.entry.isFlow || (followsPreposition && unitToken.text.toLowerCase() === 'l')) return null;
   const namesOxygen = nounToken?.type === 'oxygen' || nounToken?.entry.quantity === 'fio2';
   const isPercentage = unitToken.type === 'percent' && followsPreposition && namesOxygen;
   return isPercentage ? normaliseFio2(parseNumber(token.text)) : undefined;
+}
+
+function splitIntoSentences(tokens) {
+  const sentences = [];
+  let startIndex = 0;
+  for (let index = 1; index <= tokens.length; index += 1) {
+    if (index < tokens.length && tokens[index].sentenceId === tokens[startIndex].sentenceId) continue;
+    sentences.push(tokens.slice(startIndex, index));
+    startIndex = index;
+  }
+  return sentences;
 }
 
 function readSentence(tokens, rows, labelTokens, readings) {
@@ -59,6 +74,7 @@ function readSentence(tokens, rows, labelTokens, readings) {
   if (rows.every((row) => row.timeText === null || row.label.quantity === 'fio2')) {
     for (const token of timeTokens) readings.push(createReading('time', token, { value: token.text }));
   }
+  if (!tokens.some(isPhraseToken)) return;
 
   // "Saturation 85 % on room air" may describe another moment than the gas.
   const describesGas = rows.length > 0 || tokens.some(isGasContext) || !tokens.some(isNumber);
@@ -87,17 +103,20 @@ export function readAnnotations(lines) {
       for (let index = firstIndex; index <= lastIndex; index += 1) labelTokens.add(tokens[index]);
     }
     const rowsBySentence = groupBy(rows, (row) => row.token.sentenceId);
-    for (const [sentenceId, sentenceTokens] of groupBy(tokens, (token) => token.sentenceId)) {
-      readSentence(sentenceTokens, rowsBySentence.get(sentenceId) ?? [], labelTokens, readings);
+    for (const sentenceTokens of splitIntoSentences(tokens)) {
+      if (!sentenceTokens.some(isAnnotationToken)) continue;
+      const sentenceRows = rowsBySentence.get(sentenceTokens[0].sentenceId) ?? [];
+      readSentence(sentenceTokens, sentenceRows, labelTokens, readings);
     }
   }
   return readings;
 }
 
+function isPhraseToken(token, index, tokens) {
+  if (token.entry.qualifier !== undefined) return SAMPLE_TYPES.includes(token.entry.qualifier);
+  return readOxygenPhrase(tokens, index) !== undefined;
+}
+
 function isAnnotationToken(token, index, tokens) {
-  return (
-    isTime(token) ||
-    SAMPLE_TYPES.includes(token.entry.qualifier) ||
-    readOxygenPhrase(tokens, index) !== undefined
-  );
+  return isTime(token) || isPhraseToken(token, index, tokens);
 }

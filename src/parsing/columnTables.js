@@ -219,6 +219,7 @@ export function listResults(lines) {
       if (result.tableSlot) slotsByKey.set(result.tableSlot.key, result.tableSlot);
     }
   }
+  if (slotsByKey.size === 0) return results;
   // A table with one column joins the column of another table that has the same time.
   results.forEach((result, index) => {
     result.tableSlot ??= slotsByKey.get(headerTimes[index]) ?? null;

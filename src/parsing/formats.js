@@ -3,8 +3,8 @@
  * wins.
  *
  * A `labelPatterns` entry has:
- * - `pattern`: matched as a whole word in any letter case. A space stands for optional whitespace. No capture
- *   groups.
+ * - `pattern`: matched as a whole word in any letter case. A space stands for optional whitespace. It may have
+ *   no capture group, and may not match a line break.
  * - `quantity`: an analyte, or 'fio2'.
  * - `qualifier` (optional): what the name itself implies; see `resolveVariant` in labels.js.
  *

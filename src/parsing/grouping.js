@@ -20,13 +20,12 @@ function findAnchors(readings) {
  * that occurs before the first anchor and not after the last is printed above its pH, and the reverse.
  */
 function createSideFinder(readings, anchors) {
-  const statements = readings.filter((reading) => reading.hasCell || !isAnalyteReading(reading));
-  const leadingKinds = new Set(
-    statements.filter(({ position }) => position < anchors[0].position).map(getKindKey),
-  );
-  const trailingKinds = new Set(
-    statements.filter(({ position }) => position >= anchors.at(-1).position).map(getKindKey),
-  );
+  const listKinds = (outerReadings) =>
+    new Set(outerReadings.filter((reading) => reading.hasCell || !isAnalyteReading(reading)).map(getKindKey));
+  const firstPosition = anchors[0].position;
+  const lastPosition = anchors.at(-1).position;
+  const leadingKinds = listKinds(readings.filter(({ position }) => position < firstPosition));
+  const trailingKinds = listKinds(readings.filter(({ position }) => position >= lastPosition));
 
   return function findSide(reading, previousAnchor, nextAnchor) {
     const isWithPrevious = reading.sentenceId === previousAnchor.sentenceId;

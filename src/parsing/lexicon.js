@@ -12,7 +12,7 @@ const OPTIONAL_WHITESPACE = '[ \\t]{0,2}';
 const REGEX_SYNTAX_CHARACTER = /[.*+?^${}()|[\]\\]/g;
 // A regex is compiled on first use, and each match costs time for every capture group. With several small
 // regexes, a short text compiles only those that it reaches.
-const ENTRIES_PER_REGEX = 24;
+const ENTRIES_PER_REGEX = 32;
 
 const matchersByFormatIds = new Map();
 

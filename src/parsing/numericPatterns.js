@@ -48,6 +48,9 @@ export const DIGIT_PATTERNS = [
  * matches.
  */
 export const SYMBOL_PATTERNS = [
+  definePattern('punctuation', '[:;|+]|,(?!\\d)'),
+  definePattern('sentenceEnd', `\\.(?!\\S)(?!${SPACE}\\d)`),
+  definePattern('slash', '/'),
   definePattern(
     'range',
     `\\([+-]?${NUMBER}\\)${SPACE}?(?:-|to)${SPACE}?(?:\\([+-]?${NUMBER}\\)|\\+?${NUMBER})`,
@@ -60,9 +63,7 @@ export const SYMBOL_PATTERNS = [
   definePattern('minus', '-'),
   definePattern('bound', `[<>≤≥]=?${SPACE}?[+-]?${NUMBER}`),
   definePattern('malformedNumber', `(?:\\.|(?<=[ \\t-]),)\\d{1,4}${NUMBER_END}`),
-  definePattern('sentenceEnd', `\\.(?!\\S)(?!${SPACE}\\d)`),
-  definePattern('slash', '/'),
   definePattern('percent', '%'),
-  definePattern('punctuation', '[:=,;|.+]|[*?!#^\'"“”←-⇿▲▼⬆⬇]+'),
+  definePattern('punctuation', '[=,.]|[*?!#^\'"“”←-⇿▲▼⬆⬇]+'),
   definePattern('symbol', '[^]'),
 ];

@@ -182,7 +182,7 @@ export function readLabelledRows({ tokens, delimiterCount }, report) {
   const rows = labels.map((label, index) =>
     readRow(label, tokens, labels[index + 1]?.firstIndex ?? tokens.length, isList),
   );
-  pairListedRows(rows, tokens);
+  if (rows.some((row) => row.cells.length === 0) || isList) pairListedRows(rows, tokens);
   for (const row of rows) {
     row.delimiterCount = delimiterCount;
     if (row.label.quantity !== 'BE') row.cells = removeSplitRanges(row.cells);

@@ -96,7 +96,9 @@ function selectReading(readings) {
 }
 
 function hasUnconfirmedBicarbonate(selections) {
-  const [bicarbonate, pH, pco2] = [selections.get('HCO3'), selections.get('pH'), selections.get('pCO2')];
+  const bicarbonate = selections.get('HCO3');
+  const pH = selections.get('pH');
+  const pco2 = selections.get('pCO2');
   if (bicarbonate?.variant !== 'possiblyStandard' || !bicarbonate.value || !pH?.value || !pco2?.value) {
     return false;
   }
@@ -105,7 +107,9 @@ function hasUnconfirmedBicarbonate(selections) {
 
 // Recognition can lose a minus sign.
 function hasReversedBaseExcess(selections) {
-  const [baseExcess, pH, bicarbonate] = ['BE', 'pH', 'HCO3'].map((analyte) => selections.get(analyte)?.value);
+  const baseExcess = selections.get('BE')?.value;
+  const pH = selections.get('pH')?.value;
+  const bicarbonate = selections.get('HCO3')?.value;
   if (!baseExcess || !pH || !bicarbonate) return false;
   return (
     !isPlausibleBaseExcess(baseExcess, pH, bicarbonate) && isPlausibleBaseExcess(-baseExcess, pH, bicarbonate)
@@ -148,18 +152,17 @@ function selectTimeText({ anchor, readings }) {
 /** Returns the `parseReport` entry for one group of readings, or null if the group has no value. */
 export function buildGas(group, summary) {
   const selections = new Map();
-  for (const [analyte, readings] of groupBy(listUsableReadings(group, summary), ({ quantity }) => quantity)) {
-    selections.set(analyte, selectReading(readings));
-  }
+  const readingsByAnalyte = groupBy(listUsableReadings(group, summary), ({ quantity }) => quantity);
+  readingsByAnalyte.forEach((readings, analyte) => selections.set(analyte, selectReading(readings)));
   if (hasUnconfirmedBicarbonate(selections)) selections.set('HCO3', AMBIGUOUS_SELECTION);
   if (hasReversedBaseExcess(selections)) selections.set('BE', AMBIGUOUS_SELECTION);
 
   const values = [];
   const skipped = [];
-  for (const [analyte, { value, unit, sourceLabel, reason }] of selections) {
+  selections.forEach(({ value, unit, sourceLabel, reason }, analyte) => {
     if (value !== null) values.push({ analyte, value, unit, sourceLabel });
     else if (reason !== null) skipped.push({ analyte, reason });
-  }
+  });
   if (values.length === 0) return null;
   return {
     values,

@@ -83,8 +83,9 @@ export function createShorthandReader(report) {
     const remainingTokens = [...tokens];
 
     for (let index = 0; index < tokens.length; index += 1) {
-      const isItem = [isCell, isLegendItem].find((test) => test(tokens[index]));
-      const indexes = isItem ? findSeriesIndexes(tokens, index, isItem) : [];
+      const isItem = isCell(tokens[index]) ? isCell : isLegendItem;
+      if (!isItem(tokens[index])) continue;
+      const indexes = findSeriesIndexes(tokens, index, isItem);
       if (indexes.length < 2) continue;
       const lastIndex = indexes.at(-1);
 

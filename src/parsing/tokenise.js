@@ -7,51 +7,45 @@ const WORD_PATTERNS = [
 ];
 // A clipped label has a symbol or a digit as its first character: ">H", "3Eecf".
 const LEXICON_ENTRY_START = /\S?[a-zΔø]|>0/iy;
-const CELL_DELIMITERS = ['\t', '|', ';'];
 const HORIZONTAL_RULE = /^(?:[-=_+:*|\s]{4,}|[|\s]+)$/;
 
-function matchPatterns(line, index, entries) {
+const isCellDelimiter = (character) => character === '\t' || character === '|' || character === ';';
+
+function matchPatterns(text, index, entries) {
   for (const entry of entries) {
-    if (matchesAt(entry.pattern, line, index))
-      return { entry, text: line.slice(index, entry.pattern.lastIndex) };
+    if (matchesAt(entry.pattern, text, index))
+      return { entry, text: text.slice(index, entry.pattern.lastIndex) };
   }
   return null;
 }
 
-function matchToken(line, index, matchLexicon) {
-  const isDigit = line[index] >= '0' && line[index] <= '9';
+function matchToken(text, index, matchLexicon) {
+  const character = text[index];
+  const isDigit = character >= '0' && character <= '9';
   return (
-    (matchesAt(LEXICON_ENTRY_START, line, index) ? matchLexicon(line, index) : null) ??
-    matchPatterns(line, index, isDigit ? DIGIT_PATTERNS : WORD_PATTERNS) ??
-    matchPatterns(line, index, SYMBOL_PATTERNS)
+    (matchesAt(LEXICON_ENTRY_START, text, index) ? matchLexicon(text, index) : null) ??
+    matchPatterns(text, index, isDigit ? DIGIT_PATTERNS : WORD_PATTERNS) ??
+    matchPatterns(text, index, SYMBOL_PATTERNS)
   );
 }
 
-function tokeniseLine(text, offset, matchLexicon) {
+function tokeniseLine(text, lineStart, lineEnd, matchLexicon) {
   const tokens = [];
   let cellIndex = 0;
-  let sentenceId = offset;
-  let index = 0;
-  while (index < text.length) {
-    const character = text[index];
-    if (CELL_DELIMITERS.includes(character)) cellIndex += 1;
+  let sentenceId = lineStart;
+  let start = lineStart;
+  while (start < lineEnd) {
+    const character = text[start];
+    if (isCellDelimiter(character)) cellIndex += 1;
     if (character === ' ' || character === '\t') {
-      index += 1;
+      start += 1;
       continue;
     }
-    const { entry, text: tokenText } = matchToken(text, index, matchLexicon);
-    const end = index + tokenText.length;
-    tokens.push({
-      type: entry.type,
-      text: tokenText,
-      start: offset + index,
-      end: offset + end,
-      cellIndex,
-      sentenceId,
-      entry,
-    });
-    if (entry.type === 'sentenceEnd') sentenceId = offset + end;
-    index = end;
+    const { entry, text: tokenText } = matchToken(text, start, matchLexicon);
+    const end = start + tokenText.length;
+    tokens.push({ type: entry.type, text: tokenText, start, end, cellIndex, sentenceId, entry });
+    if (entry.type === 'sentenceEnd') sentenceId = end;
+    start = end;
   }
   return { tokens, delimiterCount: cellIndex };
 }
@@ -65,7 +59,8 @@ export function tokeniseText(text, matchLexicon) {
   const lines = [];
   let offset = 0;
   for (const lineText of text.split('\n')) {
-    if (lineText && !HORIZONTAL_RULE.test(lineText)) lines.push(tokeniseLine(lineText, offset, matchLexicon));
+    if (lineText && !HORIZONTAL_RULE.test(lineText))
+      lines.push(tokeniseLine(text, offset, offset + lineText.length, matchLexicon));
     offset += lineText.length + 1;
   }
   return lines;
