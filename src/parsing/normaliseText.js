@@ -27,10 +27,11 @@ const WRAPPED_SUBSCRIPT = /\b(pa?c?o|hco|fio)\n(?=[23](?![\d.,]))/gi;
 const JOINED_SAMPLE_WORD = /type(?=arteri|ven|[ck]ap)|(?:arterial|venous|capillary)(?=sample|blood)/gi;
 
 /**
- * Returns `text` with one spelling of each line break, space, sign and digit. Letter case and tabs are kept.
+ * Returns `text` with one spelling of each line break, space, accented letter, sign and digit. Letter case and tabs are kept.
  */
 export function normaliseText(text) {
   return text
+    .normalize('NFC')
     .replace(INVISIBLE_CHARACTER, '')
     .replace(LINE_BREAK, '\n')
     .replace(SPACE_VARIANT, ' ')

@@ -27,6 +27,7 @@ const NON_RESULTS = {
     'vitamin K 10',
     'keep K 4.0',
     'Mål: pH 7,30 og pCO2 6,0',
+    'Ma\u030al: pH 7,30',
     'Targets\npH 7.30\npO2 8.0',
     'Target ABG 7.35/45/80/24',
     'expected pCO2 27.5',

@@ -17,6 +17,7 @@ const TEXT_VARIANTS = {
   'empty lines': (text) => text.replace(/\n/g, '\n\n'),
   'CRLF line ends': (text) => text.replace(/\n/g, '\r\n'),
   'CR line ends': (text) => text.replace(/\r?\n/g, '\r'),
+  'decomposed letters': (text) => text.normalize('NFD'),
   'a byte order mark': (text) => `\ufeff${text}`,
 };
 
