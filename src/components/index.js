@@ -3,7 +3,7 @@ export { Calculation } from './analysis/Calculation';
 export { RemarkList } from './analysis/CitedBlock';
 export { RangeBar } from './analysis/RangeBar';
 export { StepCard } from './analysis/StepCard';
-export { ValueLine, ValueLines } from './analysis/ValueLine';
+export { ValueLine } from './analysis/ValueLine';
 export { ConsistencyWarning, SampleWarning } from './analysis/Warnings';
 export { Button, IconButton } from './Button';
 export { NoValuesNotice } from './capture/NoValuesNotice';

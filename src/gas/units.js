@@ -42,7 +42,7 @@ export function getDisplayUnit(analyte, { gasUnit, chemUnit }) {
 }
 
 /** Returns the `{ multiplier, divisor }` that converts `unit` to the canonical unit of `analyte`. */
-export function getConversion(analyte, unit) {
+function getConversion(analyte, unit) {
   const { canonical, multiplier, divisor } = UNIT_DEFINITIONS[analyte];
   if (!getAllowedUnits(analyte).includes(unit)) {
     throw new RangeError(`unit "${unit}" is not allowed for analyte "${analyte}"`);

@@ -10,7 +10,6 @@ export const useStores = () => useContext(AppContext).stores;
 
 export const useActivity = (selector) => useStore(useStores().activity, selector);
 export const useCases = (selector) => useStore(useStores().cases, selector);
-export const useFlags = (selector) => useStore(useStores().flags, selector);
 export const useReports = (selector) => useStore(useStores().reports, selector);
 export const useSeries = (selector) => useStore(useStores().series, selector);
 export const useSettings = (selector) => useStore(useStores().settings, selector);

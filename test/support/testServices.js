@@ -3,7 +3,7 @@ import { createInMemoryCollector } from '../../dev/inMemoryCollector';
 import { createStores } from '../../src/store';
 import { createStorageEntries } from './gases';
 
-export function createInMemoryStorage(initialEntries = {}) {
+function createInMemoryStorage(initialEntries = {}) {
   const entries = new Map(Object.entries(initialEntries));
   return {
     entries,

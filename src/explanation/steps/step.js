@@ -2,7 +2,7 @@ import { findAbsentInputs } from '../../analysis';
 import { citeSources, describeLimit, summariseCitations } from '../citations';
 import { joinList } from '../wording';
 
-export const STEP_KEYS = ['primary', 'compensation', 'anionGap', 'delta', 'differentials'];
+const STEP_KEYS = ['primary', 'compensation', 'anionGap', 'delta', 'differentials'];
 
 const STEP_DEFAULTS = {
   status: 'assessed',
