@@ -28,7 +28,9 @@ function hasDamagedEnd(tokens, index) {
   if (!nextToken) return false;
   const isRangeFragment =
     nextToken.text === ']' || (nextToken.text === '-' && isDanglingHyphen(tokens, index + 1));
-  if (isRangeFragment) return true;
+  // "3+" is a grade or a lower bound.
+  const isGrade = nextToken.text === '+' && tokens[index].text.length === 1;
+  if (isRangeFragment || isGrade) return true;
   return (
     areAdjacent(tokens[index], nextToken) &&
     !canFollowDigits(nextToken) &&

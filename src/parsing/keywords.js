@@ -1,4 +1,5 @@
 const defineQualifier = (qualifier, pattern) => ({ type: 'qualifier', qualifier, pattern });
+const defineOtherTime = (pattern) => ({ type: 'modifier', qualifier: 'otherTime', pattern });
 const defineChange = (pattern) => ({ type: 'connector', isChange: true, pattern });
 
 /**
@@ -86,12 +87,17 @@ export const KEYWORDS = [
   { type: 'modifier', pattern: /(?:[dt]?u|sp|csv|plv?|asc?|dv|f|ag)(?= -)|delta|Δ|vit(?:amin)?\.?/ },
   { type: 'modifier', pattern: /alveol[aæ]r|a-a d?|end-? tidal|et|transcutaneous|transkutan|ringer'?s?/ },
   { type: 'modifier', pattern: /adjusted|exp\.?/ },
+  { type: 'modifier', pattern: /bed|room|seng|rom|stue|operat[oø]r|dr\.?/ },
   {
     type: 'modifier',
-    qualifier: 'earlier',
-    pattern: /(?:at )?baseline|previous|prior|usual|tidligere|habituell/,
+    pattern: /(?:change|rise|fall|drop|increase|decrease) in|(?:endring|stigning|fall|økning) i/,
   },
-  { type: 'modifier', pattern: /bed|room|seng|rom|stue|operat[oø]r|dr\.?/ },
+  { type: 'modifier', pattern: /(?:or|eller) (?:less|more|lower|higher|below|above|lavere|høyere)/ },
+
+  // Modifiers that refer to another moment, and so also apply to the labels listed after the first.
+  defineOtherTime(/(?:at )?baseline|previous|prior|usual|tidligere|habituell/),
+  defineOtherTime(/peak|nadir|max(?:imum)?|minimum|highest|lowest|høyeste|laveste/),
+  defineOtherTime(/once|when|unless|når/),
 
   // Tests whose names contain the labels in `containedAnalytes`.
   { type: 'otherTest', containedAnalytes: ['pH'], pattern: /[ck]al[cs]ium(?:ion|jon)?|[cin]?ca(?:2\+)?/ },
@@ -104,7 +110,7 @@ export const KEYWORDS = [
   // Words that open a passage without blood results.
   {
     type: 'specimen',
-    pattern: /urin[a-zø]{0,9}|ua|csf|cerebrospinal|spinal(?:væske)?|pleura(?:l fluid|l|væske)?/,
+    pattern: /urin[a-zø]{0,9}|ua|dipstick|csf|cerebrospinal|spinal(?:væske)?|pleura(?:l fluid|l|væske)?/,
   },
   {
     type: 'specimen',
@@ -114,7 +120,7 @@ export const KEYWORDS = [
   { type: 'target', pattern: /(?:behandlings)?mål|tilstreb(?:e|es)?|sikt(?:e|er)?|hvis|dersom|inntil/ },
   { type: 'target', pattern: /expect(?:ed|s)?|predicted|forventet|winter'?s?/ },
   { type: 'dose', pattern: /given?|gave|received|administered|started|infus(?:ed?|ion|jon)|bolus|replaced?/ },
-  { type: 'dose', pattern: /medications?|gitt|gis?|fikk|fått|startet|tilsatt/ },
+  { type: 'dose', pattern: /hold|medications?|gitt|gis?|fikk|fått|startet|tilsatt/ },
 
   // Words that announce a later value, but may not stand between a label and its number.
   { type: 'word', isChange: true, pattern: /then|later|repeat|recheck(?:ed)?|deretter|senere|kontroll/ },

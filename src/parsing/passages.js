@@ -16,7 +16,7 @@ const GAS_ONLY_QUANTITIES = ['pCO2', 'pO2', 'BE', 'fio2'];
 const RESULTS_WORD = /^result/i;
 const CALCIUM_REFERENCE_PH = /^7[.,]40?$/;
 
-const isEarlierKeyword = (token) => token.entry.qualifier === 'earlier';
+const refersToOtherTime = (token) => token.entry.qualifier === 'otherTime';
 const isPassageKeyword = createTypeTest('specimen', 'target', 'dose', 'reference', 'referenceHeading');
 const isData = (token) => isCell(token) || isRange(token);
 
@@ -32,7 +32,7 @@ function findHeadingToken(words) {
 function opensPassage(tokens, index, nextRow) {
   const token = tokens[index];
   // "Baseline pCO2 55, HCO3 30", but not "previous stroke, Na 128".
-  if (isEarlierKeyword(token)) return isLabel(tokens[index + 1]);
+  if (refersToOtherTime(token)) return isLabel(tokens[index + 1]);
   if (!isPassageKeyword(token)) return false;
   const hasColon = tokens[index + 1]?.text === ':';
   const nextToken = tokens[index + (hasColon ? 2 : 1)];

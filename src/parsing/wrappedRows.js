@@ -78,7 +78,7 @@ function findRowEnd(lines, index, previousLine, isRecognised) {
 function continuesSentence(line, nextLine, isRecognised) {
   if (!isNumber(nextLine?.tokens[0])) return false;
   const lastToken = line.tokens.at(-1);
-  if (isRecognised) return PROSE_CONNECTOR.test(lastToken.text);
+  if (isRecognised) return PROSE_CONNECTOR.test(lastToken.text) && !nextLine.tokens.every(hasData);
   if (!isLabel(lastToken)) return lastToken.type === 'connector';
   return nextLine.tokens.slice(1, 3).some(isListSeparator) && nextLine.tokens.some(isLabel);
 }

@@ -34,6 +34,10 @@ const NON_RESULTS = {
     'Predicted pCO2 26 ± 2',
     'We expect a pCO2 of 26',
     'pCO2 26 expected',
+    'Stop once bicarb 18 and glucose 200',
+    'Skift væske når blodsukker 14',
+    'Hold insulin for K 3.3',
+    'K 3.3 or less',
     'bicarb 50 IV',
     'albumin 25 given',
     '5% glucose 125/h',
@@ -44,6 +48,7 @@ const NON_RESULTS = {
     'Na was 128 last week',
     'Two days ago her K was 3.0',
     'Kalium 3,0 i går',
+    'Peak lactate 9.1',
     'pCO2 55 at baseline',
     'Baseline pCO2 55, HCO3 31',
   ],
@@ -73,6 +78,7 @@ const NON_RESULTS = {
     'Na 138 corrected',
     'Na 138 (corrected for glucose)',
     'HCO3 18 standard',
+    'a rise in lactate of 3',
     'P(A-a)O2 28 mmHg',
     'P(v-a)CO2 8 mmHg',
     'Calcium-ion (pH 7,4) 1,20',
@@ -98,7 +104,7 @@ const NON_RESULTS = {
     'pO2, SaO2 and lactate were 8.1, 90% and 4',
     'pCO2 mmHg [ 35 - 45 ]\n78.3 mmHg',
   ],
-  'unclear number': ['glucose 1,200 mg/dL', 'base deficit -9', 'BE (-) 3.2', 'Base XS-4'],
+  'unclear number': ['glucose 1,200 mg/dL', 'glucose 3+', 'base deficit -9', 'BE (-) 3.2', 'Base XS-4'],
 };
 
 describe.each(Object.entries(NON_RESULTS))('%s', (category, texts) => {

@@ -21,6 +21,7 @@ test.each([
   'Na 135 - 145\n104',
   'Na result\n104 mmol/L',
   'Na\n104, K',
+  'Na of\n104 mmol/L',
   'Na K\n104 5.2',
   `${SODIUM_CARD_HEADER}\n${CHLORIDE_RANGE}\n104`,
   `${SODIUM_CARD_HEADER}\n104\n${CHLORIDE_RANGE}`,
