@@ -15,9 +15,18 @@ export const KEYWORDS = [
   // A pressure difference: "P(A-a)O2", "P(v-a)CO2".
   { type: 'word', pattern: /p \((?:a|c?v)-(?:a|c?v|et)\) c?o2/ },
 
+  // Phrases that open a passage without results, and begin with a word that is another keyword by itself.
+  { type: 'dose', pattern: /(?:plasma-?lyte|hartmann'?s|ringer-?acetat|saline)(?= \()/ },
+  { type: 'target', pattern: /normal(?= ph (?:is|er) \d)/ },
+
   { type: 'time', pattern: /kl\.? \d\d?(?:[.,:]?\d\d)?|(?:day|dag) \d\d?(?![.,]?\d)/ },
   { type: 'pastTime', pattern: /yesterday|ago|previously|last (?:week|month|year|admission|visit)/ },
   { type: 'pastTime', pattern: /i (?:går|fjor)|forrige|(?:dager|uker?|måned(?:er)?|år) siden/ },
+  {
+    type: 'pastTime',
+    pattern: /in? (?:januar|februar)y?|in? (?:mar(?:ch|s)|april|ma[iy]|ju[ln][eiy]|august)/,
+  },
+  { type: 'pastTime', pattern: /in? (?:septem|o[ck]to|novem|de[cs]em)ber/ },
   { type: 'route', pattern: /(?:i\.v\.?|iv|p\.o\.?|po)(?!\d)/ },
   { type: 'roomAir', pattern: /(?:room|ambient|on|breathing) air|(?:on )?ra|romluft|rumsluft|på luft/ },
   { type: 'oxygen', pattern: /o2(?! -? (?:sat|met))|oxygen(?! sat)|oksygen|venturi/ },
@@ -42,6 +51,8 @@ export const KEYWORDS = [
     pattern: /(?:hour|hr|minute|min|day|week|year|time)s?|timer|minutter|dager|døgn|år/,
   },
   { type: 'foreignUnit', pattern: /\/(?:hr?|hour|min|day|døgn|kg)/ },
+  // A sign written after its number, as in "BE 8 negative", must not give the unsigned number.
+  { type: 'foreignUnit', pattern: /neg(?:ativ[et]?)?(?= (?:[.,;)]|$))/ },
 
   {
     type: 'referenceHeading',

@@ -65,3 +65,13 @@ test.each([
 ])('reads %p', (text, expectedGas) => {
   expect(readGases(text)).toEqual([expectedGas]);
 });
+
+test.each([
+  'Bloods in March: Na 139, K 4.2.',
+  'Prøver i oktober: Na 139.',
+  'On Plasma-Lyte (Na 140, Cl 98).',
+  'Normal pH is 7.40 and pCO2 40.',
+  'BE 8 negative.',
+])('%p adds no value to the gas after it', (sentence) => {
+  expect(readGases(`${sentence} Today pH 7.33`).at(-1)).toEqual({ pH: 7.33 });
+});
