@@ -66,7 +66,7 @@ test('a point in a series chart opens its Analysis', async () => {
     ]),
   );
   await pressText('Series 1');
-  fireEvent(screen.getByTestId('chart-pH'), 'layout', { nativeEvent: { layout: { width: 320 } } });
+  fireEvent(screen.getByTestId('charts'), 'layout', { nativeEvent: { layout: { width: 320 } } });
   await pressLabel('Gas 2: pH 7.50');
   expect(screen.getByTestId('headline')).toHaveTextContent('Respiratory alkalosis');
 });

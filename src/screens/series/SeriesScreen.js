@@ -1,6 +1,6 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Deferred, Notice, ScreenFrame, Typography } from '../../components';
+import { Button, Card, Column, Deferred, Notice, ScreenFrame, Typography } from '../../components';
 import { ROUTE_NAMES } from '../../constants';
 import { describeSeries } from '../../explanation/series';
 import { useCaseGroups, usePreferences } from '../../hooks';
@@ -17,8 +17,14 @@ function SeriesView({ series, navigation }) {
     () => describeSeries(series.cases, preferences),
     [series, preferences],
   );
+  const [chartWidth, setChartWidth] = useState(0);
   const openAnalysis = (caseIndex) =>
     navigation.navigate(ROUTE_NAMES.analysis, { caseId: series.cases[caseIndex].id });
+
+  function measureCharts({ nativeEvent: { layout } }) {
+    // A covered screen can report a width of 0, and emptying it would lose the scroll position.
+    if (layout.width > 0) setChartWidth(layout.width);
+  }
 
   const footer =
     series.cases.length >= SERIES_SIZE.max ? (
@@ -40,15 +46,25 @@ function SeriesView({ series, navigation }) {
         <Typography variant="small" tone="muted">
           {t('series.chartHint')}
         </Typography>
-        {charts.map((chart) => (
-          <TrendChart key={chart.key} chart={chart} caseCount={series.cases.length} onSelect={openAnalysis} />
-        ))}
+        <Column testID="charts" onLayout={measureCharts}>
+          {charts.map((chart) => (
+            <TrendChart
+              key={chart.key}
+              chart={chart}
+              width={chartWidth}
+              caseCount={series.cases.length}
+              onSelect={openAnalysis}
+            />
+          ))}
+        </Column>
       </Card>
-      <Deferred>
-        <HeadlineTimeline entries={timeline} />
-        <SeriesMembers series={series} onSelect={openAnalysis} />
-        <SeriesLabelCard series={series} />
-      </Deferred>
+      {chartWidth > 0 && (
+        <Deferred>
+          <HeadlineTimeline entries={timeline} />
+          <SeriesMembers series={series} onSelect={openAnalysis} />
+          <SeriesLabelCard series={series} />
+        </Deferred>
+      )}
     </ScreenFrame>
   );
 }

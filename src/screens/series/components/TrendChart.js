@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 // The package's root entry throws unless a gradient package is installed.
@@ -60,15 +59,14 @@ function PointLabel({ point, columnWidth }) {
 }
 
 /** One column per gas. The whole column of a point is its touch target. */
-export function TrendChart({ chart, caseCount, onSelect }) {
+export function TrendChart({ chart, width, caseCount, onSelect }) {
   const { t } = useTranslation();
-  const [width, setWidth] = useState(0);
   const { key, name, unit, points } = chart;
   const plotWidth = width - AXIS_WIDTH;
   const columnWidth = plotWidth / caseCount;
 
   return (
-    <CardSection testID={`chart-${key}`} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+    <CardSection testID={`chart-${key}`}>
       <Heading level={3} variant="strong">
         {unit ? `${name} (${unit})` : name}
       </Heading>
