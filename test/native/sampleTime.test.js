@@ -12,17 +12,15 @@ const DIALOG_RESULTS = {
 };
 
 async function chooseTimeOnAndroid() {
-  jest
-    .spyOn(DateTimePickerAndroid, 'open')
-    .mockImplementation(({ mode, onValueChange }) => onValueChange({}, DIALOG_RESULTS[mode]));
+  DateTimePickerAndroid.open.mockImplementation(({ mode, onValueChange }) =>
+    onValueChange({}, DIALOG_RESULTS[mode]),
+  );
   await pressText('Set date and time');
 }
 
 async function chooseTimeOnIos() {
   await pressText('Set date and time');
-  fireEvent(screen.getByTestId('sample-time'), 'change', {
-    nativeEvent: { timestamp: DIALOG_RESULTS.time.getTime() },
-  });
+  fireEvent(screen.getByTestId('sample-time'), 'valueChange', {}, DIALOG_RESULTS.time);
   await flushUpdates();
 }
 

@@ -6,3 +6,10 @@ jest.mock(
 );
 
 jest.mock('expo-camera', () => jest.requireActual('./cameraMock'));
+
+// On Android the library requires its native modules at import.
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
