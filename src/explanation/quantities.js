@@ -2,6 +2,7 @@ import { getWorkingValue } from '../analysis';
 import {
   convertFromCanonical,
   convertToCanonical,
+  countDecimals,
   formatNumber,
   getCanonicalUnit,
   getDisplayUnit,
@@ -27,7 +28,7 @@ export function formatQuantity(value, unit, language, minDecimals = MIN_DECIMALS
 
 function formatSpan({ min, max }, unit, language) {
   const separator = min < 0 ? ' … ' : '–';
-  const minDecimals = MIN_DECIMALS[unit] ?? (Number.isInteger(min) && Number.isInteger(max) ? 0 : 1);
+  const minDecimals = Math.max(MIN_DECIMALS[unit] ?? 0, countDecimals(min), countDecimals(max));
   return (
     formatNumber(min, language, minDecimals) + separator + formatQuantity(max, unit, language, minDecimals)
   );

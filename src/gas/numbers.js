@@ -23,6 +23,10 @@ export function formatNumber(value, language, minDecimals = 0) {
   return (value < 0 ? MINUS_SIGN : '') + integerDigits + (decimals ? decimalMark + decimals : '');
 }
 
+export function countDecimals(value) {
+  return formatNumber(value, 'en').split('.')[1]?.length ?? 0;
+}
+
 /** Negates a typed number as text, so that a half-typed number keeps its form. */
 export function toggleSign(text) {
   const normalisedText = text.trim().replace(LEADING_MINUS_VARIANT, '-');

@@ -80,7 +80,7 @@ export default {
     firmUnlessRetention:
       'By this rule that counts as a metabolic alkalosis as well, but the rule may be too strict for long-standing retention.',
     asExpected: 'The lungs are doing what is expected, so this step finds no second process.',
-    fitsRespiratory: 'One process accounts for these numbers, so this step finds no second one.',
+    fitsRespiratory: 'One process could give this pCO₂ and HCO₃⁻, so this step finds no second one.',
     firm: 'That is too far off to be variation in the response, so a {{secondProcess}} is present as well.',
     alreadyFound: 'This agrees with the {{secondProcess}} that step 1 found.',
     withinMargin:

@@ -86,7 +86,7 @@ export default {
       'Etter denne regelen regnes det som en metabolsk alkalose i tillegg, men regelen kan være for streng ved langvarig retensjon.',
     asExpected: 'Lungene gjør det som er forventet, så dette trinnet finner ingen tilleggsforstyrrelse.',
     fitsRespiratory:
-      'Én prosess forklarer disse tallene, så dette trinnet finner ingen tilleggsforstyrrelse.',
+      'Én prosess kan gi disse verdiene for pCO₂ og HCO₃⁻, så dette trinnet finner ingen tilleggsforstyrrelse.',
     firm: 'Avviket er for stort til å være variasjon i kompensasjonen, så det foreligger også en {{secondProcess}}.',
     alreadyFound: 'Det stemmer med at trinn 1 også fant {{secondProcess}}.',
     withinMargin:

@@ -62,6 +62,11 @@ test('a kPa user gets the kPa form of Winters’ formula', () => {
   expect(calculation.converted).toBe('≈ 3.67 ± 0.27 kPa\nThe rule in kPa: 0.2 × HCO₃⁻ + 1.07 ± 0.27');
 });
 
+test('both ends of a range have the same number of decimals', () => {
+  const { bar } = findStep(explainKpaGas({ pH: 7.25, pCO2: 4, HCO3: 13 }), 'compensation');
+  expect(bar.rangeLabel).toBe('Expected 3.40–3.93 kPa (25.5–29.5 mmHg)');
+});
+
 test('a kPa value on the edge of its range is compared in mmHg', () => {
   const { text } = findStep(explainKpaGas({ pH: 7.31, pCO2: 3.1, HCO3: 11.5 }), 'compensation');
   expect(text).toContain('(23.3–27.3 mmHg), and it is 3.1 kPa = 23.3 mmHg');

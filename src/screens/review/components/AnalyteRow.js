@@ -4,7 +4,14 @@ import { Keyboard, StyleSheet } from 'react-native';
 import { Button, Column, FieldError, Input, Row, Typography } from '../../../components';
 import { CONTROL_RADIUS } from '../../../constants';
 import { formatQuantity } from '../../../explanation';
-import { ANALYTES, formatNumber, getAllowedUnits, getHardLimits, toggleSign } from '../../../gas';
+import {
+  ANALYTES,
+  countDecimals,
+  formatNumber,
+  getAllowedUnits,
+  getHardLimits,
+  toggleSign,
+} from '../../../gas';
 import { useLanguage, usePalette } from '../../../hooks';
 import { FieldHeading } from './FieldHeading';
 import { RowHints } from './RowHints';
@@ -13,7 +20,7 @@ function RowError({ analyte, unit, problem }) {
   const { t } = useTranslation();
   const language = useLanguage();
   const { min, max } = getHardLimits(analyte, unit);
-  const minDecimals = Number.isInteger(min) && Number.isInteger(max) ? 0 : 1;
+  const minDecimals = Math.max(countDecimals(min), countDecimals(max));
   const range = {
     min: formatNumber(min, language, minDecimals),
     max: formatQuantity(max, unit, language, minDecimals),
