@@ -2,9 +2,14 @@ import { GAS_UNITS, isWithinHardLimits, roundToTenth } from '../gas';
 import { LIMITS } from './limits';
 import { getWorkingValue, getWorkingValues } from './values';
 
-function compareWithEquation({ pH, pCO2, HCO3 }) {
+/** Returns the unrounded Henderson–Hasselbalch HCO3 for `pH` and `pCO2` in mmHg. */
+export function computeHco3(pH, pCO2) {
   const { solubility, pK } = LIMITS.hendersonHasselbalch;
-  const calculatedHco3 = roundToTenth(solubility * pCO2 * 10 ** (pH - pK));
+  return solubility * pCO2 * 10 ** (pH - pK);
+}
+
+function compareWithEquation({ pH, pCO2, HCO3 }) {
+  const calculatedHco3 = roundToTenth(computeHco3(pH, pCO2));
   const difference = HCO3 === null ? null : roundToTenth(Math.abs(HCO3 - calculatedHco3));
   return {
     calculatedHco3,

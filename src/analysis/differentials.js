@@ -2,6 +2,7 @@ import { CAUSE_TABLES, MIXED_PATTERNS } from './causeTables';
 import { hasFinding, hasFirmFinding } from './findings';
 import { hasAcidoticLactate } from './lactate';
 import { LIMITS } from './limits';
+import { moveToFront } from './ordering';
 import {
   METABOLIC_ACIDOSIS,
   METABOLIC_ALKALOSIS,
@@ -15,10 +16,6 @@ const TABLE_IDS_BY_PROCESS = {
   [RESPIRATORY_ACIDOSIS]: ['respiratoryAcidosis'],
   [RESPIRATORY_ALKALOSIS]: ['respiratoryAlkalosis'],
 };
-
-function moveToFront(items, predicate) {
-  return [...items.filter(predicate), ...items.filter((item) => !predicate(item))];
-}
 
 function listAcidosisTableIds({ acidosisKind, gapStep, deltaStep }) {
   if (gapStep.level === null) return ['highGap', 'normalGap'];

@@ -1,3 +1,5 @@
+import { moveToFront } from './ordering';
+
 export function hasFinding(findings, process) {
   return findings.some((finding) => finding.process === process);
 }
@@ -10,5 +12,5 @@ export function hasFirmFinding(findings, process) {
 export function mergeFindings(findings) {
   const processes = new Set(findings.map((finding) => finding.process));
   const merged = [...processes].map((process) => ({ process, possible: !hasFirmFinding(findings, process) }));
-  return [...merged.filter((finding) => !finding.possible), ...merged.filter((finding) => finding.possible)];
+  return moveToFront(merged, (finding) => !finding.possible);
 }

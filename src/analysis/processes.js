@@ -24,6 +24,11 @@ export function isMetabolic(process) {
   return process === METABOLIC_ACIDOSIS || process === METABOLIC_ALKALOSIS;
 }
 
+/** Returns the analyte that `process` changes first; the other one responds. */
+export function getDrivingAnalyte(process) {
+  return isMetabolic(process) ? 'HCO3' : 'pCO2';
+}
+
 export function isAcidosis(process) {
   return process === METABOLIC_ACIDOSIS || process === RESPIRATORY_ACIDOSIS;
 }

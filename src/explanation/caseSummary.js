@@ -1,5 +1,5 @@
 import { interpret } from '../analysis';
-import { formatNumber, getCaseTime } from '../gas';
+import { formatAnalyteValue, getCaseTime } from '../gas';
 import { formatDateTime } from '../i18n';
 import { describeHeadline } from './headline';
 
@@ -9,7 +9,7 @@ export function summariseCase(gasCase, language) {
   const { pH } = interpretation.values;
   return {
     headline: describeHeadline(interpretation, language).title,
-    phText: pH === null ? null : formatNumber(pH, language, 2),
+    phText: pH === null ? null : formatAnalyteValue('pH', pH, language),
     phLevel: interpretation.steps.primary.levels.pH,
     timeText: formatDateTime(getCaseTime(gasCase), language),
   };

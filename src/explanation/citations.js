@@ -29,8 +29,13 @@ export function citeLimit(limitId, { t }) {
   };
 }
 
+/** Returns the text `textKey` with the citation of `limitId`. */
+export function createLimitRemark(textKey, limitId, context) {
+  return { text: context.t(textKey), citation: citeLimit(limitId, context) };
+}
+
 export function describeLimit(limitId, context) {
-  return { text: context.t(`limits.${limitId}`), citation: citeLimit(limitId, context) };
+  return createLimitRemark(`limits.${limitId}`, limitId, context);
 }
 
 /** Names each source of `citations` once. The sources beside a convention do not support it and are left out. */

@@ -1,5 +1,5 @@
 import { interpret } from '../analysis';
-import { formatNumber, getCaseTime, getDisplayUnit, removeFloatError } from '../gas';
+import { formatAnalyteValue, getCaseTime, getDisplayUnit, removeFloatError } from '../gas';
 import { formatDateTime, getI18n } from '../i18n';
 import { describeHeadline } from './headline';
 import { convertToDisplayUnit } from './quantities';
@@ -26,7 +26,7 @@ function listAxisTicks(values) {
 
 function createChart(quantity, interpretations, preferences) {
   const { t } = getI18n(preferences.language);
-  const formatValue = (value) => formatNumber(value, preferences.language, quantity === 'pH' ? 2 : 0);
+  const formatValue = (value) => formatAnalyteValue(quantity, value, preferences.language);
   const chart = {
     key: quantity,
     name: quantity === 'anionGap' ? t('series.measuredGap') : t(`analytes.symbol.${quantity}`),

@@ -11,3 +11,8 @@ export const ANALYTES = Object.values(ANALYTE_GROUPS).flat();
 export const ORIGINS = ['type', 'paste', 'scan', 'qr'];
 
 export const SAMPLE_TYPES = ['arterial', 'venous', 'capillary'];
+
+/** An unstated `sample` (null or undefined) is not known to be non-arterial. */
+export function isNonArterial(sample) {
+  return sample === 'venous' || sample === 'capillary';
+}

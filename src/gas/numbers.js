@@ -23,6 +23,11 @@ export function formatNumber(value, language, minDecimals = 0) {
   return (value < 0 ? MINUS_SIGN : '') + integerDigits + (decimals ? decimalMark + decimals : '');
 }
 
+/** As formatNumber, with a pH padded to two decimals. */
+export function formatAnalyteValue(analyte, value, language) {
+  return formatNumber(value, language, analyte === 'pH' ? 2 : 0);
+}
+
 export function countDecimals(value) {
   return formatNumber(value, 'en').split('.')[1]?.length ?? 0;
 }

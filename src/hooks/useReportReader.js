@@ -15,9 +15,7 @@ export function useReportReader() {
     const drafts = parseReport(text, {
       formatSwitches: flags.getState().formatSwitches,
       isRecognised: source === 'scan',
-    })
-      .filter((gas) => gas.values.length > 0)
-      .map((gas) => ({ ...gas, source }));
+    }).map((gas) => ({ ...gas, source }));
     if (drafts.length === 0) return { problem: 'noValues' };
     if (drafts.length > 1) return { route: { name: ROUTE_NAMES.gasChoice, params: { drafts } } };
     return { route: { name: ROUTE_NAMES.review, params: { draft: drafts[0] } } };

@@ -1,5 +1,5 @@
-import { LIMITS } from '../analysis/limits';
-import { GAS_UNITS, MMHG_PER_KPA, isWithinHardLimits } from '../gas';
+import { computeHco3 } from '../analysis/consistency';
+import { convertToCanonical, GAS_UNITS, isWithinHardLimits } from '../gas';
 
 // Wide enough for the difference between blood and extracellular base excess.
 const BASE_EXCESS_TOLERANCE = 5;
@@ -17,10 +17,10 @@ export function isPlausibleBaseExcess(baseExcess, pH, bicarbonate) {
 
 /** Returns the Henderson–Hasselbalch bicarbonate for each unit that `pco2` (`{ value, unit }`) can be in. */
 export function estimateBicarbonates(pH, pco2) {
-  const { solubility, pK } = LIMITS.hendersonHasselbalch;
   return (pco2.unit ? [pco2.unit] : GAS_UNITS)
-    .filter((unit) => isWithinHardLimits({ analyte: 'pCO2', value: pco2.value, unit }))
-    .map((unit) => solubility * pco2.value * (unit === 'kPa' ? MMHG_PER_KPA : 1) * 10 ** (pH - pK));
+    .map((unit) => ({ analyte: 'pCO2', value: pco2.value, unit }))
+    .filter(isWithinHardLimits)
+    .map((measurement) => computeHco3(pH, convertToCanonical(measurement)));
 }
 
 /** Returns true if `bicarbonate` is what `pH` and `pco2` (`{ value, unit }`) give. */

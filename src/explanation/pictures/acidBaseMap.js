@@ -1,6 +1,6 @@
 import {
   computeExpectedRange,
-  isMetabolic,
+  getDrivingAnalyte,
   LIMITS,
   METABOLIC_ACIDOSIS,
   METABOLIC_ALKALOSIS,
@@ -37,7 +37,7 @@ function getBandSpan(process, scale) {
 
 /** Returns the two ends of the expected range when the analyte that drives `process` equals `driverValue`. */
 function computeBandEdge(process, driverValue, scale) {
-  const driver = { [isMetabolic(process) ? 'HCO3' : 'pCO2']: driverValue };
+  const driver = { [getDrivingAnalyte(process)]: driverValue };
   const { analyte, min, max } = computeExpectedRange(process, driver);
   return [min, max].map((limit) => toPoint({ ...driver, [analyte]: limit }, scale));
 }

@@ -1,6 +1,6 @@
 import { hasAcidoticLactate, LIMITS } from '../../analysis';
 import { createExpressionTag, describeCalculation } from '../calculations';
-import { citeLimit } from '../citations';
+import { createLimitRemark } from '../citations';
 import { describeInputs } from '../inputs';
 import { createIonColumns } from '../pictures/ionColumns';
 import { createRangeBar } from '../pictures/rangeBar';
@@ -61,10 +61,7 @@ function getConclusionKey({ values, steps: { primary, anionGap } }) {
 
 function listNotes(values, { level, isUpperNormal }, context) {
   return [
-    isUpperNormal && {
-      text: context.t('anionGap.notes.upperNormal'),
-      citation: citeLimit('gapMargin', context),
-    },
+    isUpperNormal && createLimitRemark('anionGap.notes.upperNormal', 'gapMargin', context),
     level !== 'high' && values.albumin === null && createRemark(context.t('anionGap.notes.noAlbumin')),
   ].filter(Boolean);
 }

@@ -1,5 +1,5 @@
 import { isMetabolic, METABOLIC_ALKALOSIS } from '../../analysis';
-import { citeLimit } from '../citations';
+import { createLimitRemark } from '../citations';
 import { describeInputs } from '../inputs';
 import { createAcidBaseMap } from '../pictures/acidBaseMap';
 import { createRangeBar } from '../pictures/rangeBar';
@@ -56,12 +56,7 @@ function describeReasoning({ primary, compensation }, parameters, { t }) {
 
 function listBoundNotes({ exceededBound }, context) {
   if (!exceededBound) return [];
-  return [
-    {
-      text: context.t(`compensation.notes.bound.${exceededBound}`),
-      citation: citeLimit('compensationBounds', context),
-    },
-  ];
+  return [createLimitRemark(`compensation.notes.bound.${exceededBound}`, 'compensationBounds', context)];
 }
 
 function listTestNotes({ test }, parameters, context) {
@@ -71,10 +66,7 @@ function listTestNotes({ test }, parameters, context) {
   }
   if (test.timeCourse) notes.push(createRemark(context.t('compensation.notes.timeCourse')));
   if (test.fitsLongStandingRetention) {
-    notes.push({
-      text: context.t('compensation.notes.retention'),
-      citation: citeLimit('longStandingRetention', context),
-    });
+    notes.push(createLimitRemark('compensation.notes.retention', 'longStandingRetention', context));
   }
   return notes;
 }

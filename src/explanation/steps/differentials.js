@@ -1,5 +1,5 @@
 import { classifyLevel, hasFinding, LIMITS, METABOLIC_ACIDOSIS, METABOLIC_ALKALOSIS } from '../../analysis';
-import { citeSources } from '../citations';
+import { citeSources, createLimitRemark } from '../citations';
 import { describeInput } from '../inputs';
 import { createRemark, createStep } from './step';
 
@@ -22,16 +22,16 @@ function describeTable({ id, possible, causes }, context) {
   };
 }
 
-function listNotes({ values, findings, steps }, { t }) {
+function listNotes({ values, findings, steps }, context) {
   const notes = [];
   if (hasFinding(findings, METABOLIC_ACIDOSIS) && steps.anionGap.level === null) {
-    notes.push(createRemark(t('differentials.notes.noGap')));
+    notes.push(createRemark(context.t('differentials.notes.noGap')));
   }
   if (hasFinding(findings, METABOLIC_ALKALOSIS)) {
-    notes.push(createRemark(t('differentials.notes.urineChloride'), LIMITS.urineChloride.sourceIds));
+    notes.push(createLimitRemark('differentials.notes.urineChloride', 'urineChloride', context));
     const chlorideLevel = classifyLevel(values.Cl, LIMITS.Cl);
     if (chlorideLevel)
-      notes.push(createRemark(t(`differentials.notes.serumChloride.${chlorideLevel}`), LIMITS.Cl.sourceIds));
+      notes.push(createLimitRemark(`differentials.notes.serumChloride.${chlorideLevel}`, 'Cl', context));
   }
   return notes;
 }

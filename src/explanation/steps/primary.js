@@ -1,7 +1,7 @@
-import { isAcidosis, isMetabolic, LIMITS } from '../../analysis';
-import { roundToDecimals } from '../../gas';
+import { getDrivingAnalyte, isAcidosis, isMetabolic, LIMITS } from '../../analysis';
+import { formatAnalyteValue, roundToDecimals } from '../../gas';
 import { createExpressionTag, describeCalculation } from '../calculations';
-import { citeLimit } from '../citations';
+import { citeLimit, createLimitRemark, describeLimit } from '../citations';
 import { describeInputs } from '../inputs';
 import { createReferenceBar } from '../pictures/rangeBar';
 import { capitaliseFirst, joinSentences } from '../wording';
@@ -10,9 +10,9 @@ import { createRemark, createSkippedStep, createStep } from './step';
 const INPUT_ANALYTES = ['pH', 'pCO2', 'HCO3'];
 const SHIFT_DECIMAL_OPTIONS = [1, 2, 3, 4];
 
-function describeComparison(analyte, value, level, { t, formatDecimal, limits, ionUnit }) {
+function describeComparison(analyte, value, level, { t, preferences, limits, ionUnit }) {
   const { min, max } = limits[analyte];
-  const number = formatDecimal(value, analyte === 'pH' ? 2 : 0);
+  const number = formatAnalyteValue(analyte, value, preferences.language);
   const comparison = {
     low: `${number} < ${min}`,
     normal: `${min} ≤ ${number} ≤ ${max}`,
@@ -75,7 +75,7 @@ function describeReasoning({ branch, lead, levels, findings }, { t }) {
   const parameters = {
     state: t(`primary.state.${levels.pH}`),
     process: lead && t(`findings.process.${lead}`),
-    symbol: lead && t(`analytes.symbol.${isMetabolic(lead) ? 'HCO3' : 'pCO2'}`),
+    symbol: lead && t(`analytes.symbol.${getDrivingAnalyte(lead)}`),
     otherSymbol: lead && t(`analytes.symbol.${otherAnalyte}`),
   };
   const translateKey = (key) => t(`primary.reasoning.${key}`, parameters);
@@ -105,7 +105,7 @@ function describeReasoning({ branch, lead, levels, findings }, { t }) {
 function describePartialFinding({ process, possible }, { t }) {
   return createRemark(
     t(possible ? 'primary.partial.possible' : 'primary.partial.firm', {
-      symbol: t(`analytes.symbol.${isMetabolic(process) ? 'HCO3' : 'pCO2'}`),
+      symbol: t(`analytes.symbol.${getDrivingAnalyte(process)}`),
       process: t(`findings.process.${process}`),
     }),
   );
@@ -131,9 +131,9 @@ export function explainPrimary({ values, steps: { primary } }, context) {
       bar: createReferenceBar('pH', values.pH, context),
       limitIds: primary.shifts ? [...INPUT_ANALYTES, 'baseline', 'largerShift'] : INPUT_ANALYTES,
       cautions: [
-        createRemark(context.t('primary.cautions.ratio'), LIMITS.hendersonHasselbalch.sourceIds),
+        createLimitRemark('primary.cautions.ratio', 'hendersonHasselbalch', context),
         createRemark(context.t('primary.cautions.terms')),
-        createRemark(context.t('limits.stepwiseMethod'), LIMITS.stepwiseMethod.sourceIds),
+        describeLimit('stepwiseMethod', context),
       ],
     },
     context,

@@ -1,6 +1,5 @@
 import { createWordSet, listSplits } from './text';
-import { LISTED_WORDS } from './vocabulary';
-import { NAME_SUFFIXES } from './wordLists/affixes';
+import { LISTED_NAME_SUFFIXES, LISTED_WORDS } from './vocabulary';
 import { GIVEN_NAMES } from './wordLists/givenNames';
 import { SURNAMES } from './wordLists/surnames';
 
@@ -12,14 +11,12 @@ const SMOOTHING_FREQUENCY = 0.0001;
 
 export const LISTED_NAMES = createWordSet(GIVEN_NAMES, SURNAMES);
 
-const nameSuffixes = createWordSet(NAME_SUFFIXES);
-
 /** Tests lower-case `word` for a name affix ("mcbride", "tollefsen") or two joined names ("annemarie"). */
 export function hasNameStructure(word) {
   return (
     SURNAME_PREFIX.test(word) ||
     listSplits(word, MIN_NAME_PART_LENGTH).some(
-      ([head, tail]) => nameSuffixes.has(tail) || (LISTED_NAMES.has(head) && LISTED_NAMES.has(tail)),
+      ([head, tail]) => LISTED_NAME_SUFFIXES.has(tail) || (LISTED_NAMES.has(head) && LISTED_NAMES.has(tail)),
     )
   );
 }

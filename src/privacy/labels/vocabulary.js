@@ -20,7 +20,7 @@ const clinicalRoots = [...createWordSet(CLINICAL_ROOTS)];
 const clinicalSuffixes = [...createWordSet(CLINICAL_SUFFIXES)];
 const inflectionSuffixes = [...createWordSet(INFLECTION_SUFFIXES)];
 const wordPrefixes = [...createWordSet(WORD_PREFIXES)];
-const nameSuffixes = createWordSet(NAME_SUFFIXES);
+export const LISTED_NAME_SUFFIXES = createWordSet(NAME_SUFFIXES);
 
 function hasSuffix(word, suffix) {
   return word.endsWith(suffix) && word.length - suffix.length >= MIN_STEM_LENGTH;
@@ -48,7 +48,7 @@ export function hasClinicalAffix(word) {
 
 /** Excludes name endings, so that "goodman" and "longwell" are not compounds. */
 function isCompoundTail(tail) {
-  return !nameSuffixes.has(tail) && (isListedWordForm(tail) || isCompound(tail));
+  return !LISTED_NAME_SUFFIXES.has(tail) && (isListedWordForm(tail) || isCompound(tail));
 }
 
 function isCompound(word) {

@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { Notice, ScreenFrame, Typography, withStoredCase } from '../../components';
 import { CARD_RADIUS, PAGE_PADDING, QR_COLOURS } from '../../constants';
+import { isNonArterial } from '../../gas';
 import { useActivity } from '../../hooks';
 import { encodeQrPayload } from '../../privacy';
 
@@ -19,7 +20,6 @@ export const QrDisplayScreen = withStoredCase(function QrDisplayScreen({ gasCase
 
   const frameSize = Math.min(width - 2 * PAGE_PADDING, height * WINDOW_HEIGHT_SHARE, MAX_SIZE);
   const quietZone = frameSize * QUIET_ZONE_SHARE;
-  const isNonArterial = gasCase.sample !== null && gasCase.sample !== 'arterial';
   return (
     <ScreenFrame title={t('qr.displayTitle')}>
       <View
@@ -38,7 +38,7 @@ export const QrDisplayScreen = withStoredCase(function QrDisplayScreen({ gasCase
       </View>
       <Typography variant="strong">{t('qr.instructions')}</Typography>
       <Typography tone="muted">{t('qr.valuesOnly')}</Typography>
-      {isNonArterial && <Notice tone="warning" text={t('qr.notArterial')} />}
+      {isNonArterial(gasCase.sample) && <Notice tone="warning" text={t('qr.notArterial')} />}
     </ScreenFrame>
   );
 });

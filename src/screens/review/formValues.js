@@ -1,5 +1,6 @@
 import {
   ANALYTES,
+  formatAnalyteValue,
   formatNumber,
   getDisplayUnit,
   isWithinHardLimits,
@@ -21,7 +22,7 @@ function createRow(analyte, gas, preferences) {
       isUnitFromSettings: false,
     };
   return {
-    text: formatNumber(entry.value, preferences.language, analyte === 'pH' ? 2 : 0),
+    text: formatAnalyteValue(analyte, entry.value, preferences.language),
     unit: entry.unit ?? settingsUnit,
     origin: entry.origin ?? gas.source,
     confirmed: entry.confirmed ?? gas.source !== 'scan',

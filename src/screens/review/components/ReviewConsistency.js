@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { interpret } from '../../../analysis';
 import { ConsistencyWarning } from '../../../components';
@@ -11,6 +12,10 @@ const DEBOUNCE_MS = 700;
 
 export function ReviewConsistency() {
   const rows = useDebouncedValue(useWatch({ name: 'rows' }), DEBOUNCE_MS);
-  const warning = describeConsistencyWarning(interpret(readMeasurements(rows)), usePreferences());
+  const preferences = usePreferences();
+  const warning = useMemo(
+    () => describeConsistencyWarning(interpret(readMeasurements(rows)), preferences),
+    [rows, preferences],
+  );
   return warning && <ConsistencyWarning {...warning} />;
 }
